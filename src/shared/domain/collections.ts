@@ -1,0 +1,17 @@
+/** Groups in order of first appearance. Hermes has no Map.groupBy. */
+export function groupedBy<T, Key>(
+  items: readonly T[],
+  keyOf: (item: T) => Key,
+): Map<Key, T[]> {
+  const groups = new Map<Key, T[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    const group = groups.get(key);
+    if (group) {
+      group.push(item);
+    } else {
+      groups.set(key, [item]);
+    }
+  }
+  return groups;
+}

@@ -1,0 +1,15 @@
+export {
+  costCrew,
+  type CrewTotals,
+  fixedCostOfShift,
+  outputForProfit,
+} from './crewCosting';
+export {
+  costDay,
+  type DayCosting,
+  type DayFigures,
+  type DayWork,
+  plannedBreakEven,
+  recostDay,
+} from './dayCosting';
+export { amountUsed, costPerUnit, shiftCost, splitHours } from './lineCosting';

@@ -1,0 +1,52 @@
+import type { Denomination } from './crew';
+import type { LocalDate } from './dates';
+import type { CategoryCosts, LostReason } from './day';
+import type { Cents, Decimal } from './exact';
+
+/** A sum over days that share a currency. */
+export interface Totals {
+  dayCount: number;
+  incompleteCount: number;
+  revenue: Cents;
+  totalCost: Cents;
+}
+
+export interface CrewSum extends Totals, CategoryCosts, Denomination {
+  crewId: string;
+  name: string;
+  archived: boolean;
+  onTargetCount: number;
+  production: Decimal;
+  hoursWorked: Decimal;
+  otherIncome: Cents;
+}
+
+export interface DateSum extends Totals {
+  date: LocalDate;
+  currency: string;
+}
+
+export interface LostTimeSum {
+  reason: LostReason;
+  currency: string;
+  hours: Decimal;
+  cost: Cents;
+}
+
+export function addTotals(parts: readonly Totals[]): Totals {
+  const sum = { dayCount: 0, incompleteCount: 0, revenue: 0n, totalCost: 0n };
+  for (const part of parts) {
+    sum.dayCount += part.dayCount;
+    sum.incompleteCount += part.incompleteCount;
+    sum.revenue += part.revenue;
+    sum.totalCost += part.totalCost;
+  }
+  return sum;
+}
+
+export function profitOf({
+  revenue,
+  totalCost,
+}: Pick<Totals, 'revenue' | 'totalCost'>): Cents {
+  return revenue - totalCost;
+}
