@@ -1,0 +1,38 @@
+import type { Settings } from '../domain/settings';
+import { afterWrites } from './afterWrites';
+import type { Store } from './ports/Store';
+
+/** An open store that tells screens when anything was written. */
+export interface Session {
+  store: Store;
+  /** Goes up with each write. */
+  getRevision(): number;
+  getSettings(): Settings;
+  subscribe(listener: () => void): () => void;
+}
+
+export async function startSession(store: Store): Promise<Session> {
+  const listeners = new Set<() => void>();
+  let revision = 0;
+  let settings = await store.getSettings();
+
+  async function announce() {
+    // The write has succeeded, so a failed read must not be reported as its failure.
+    const stored = await store.getSettings().catch(() => settings);
+    if (JSON.stringify(stored) !== JSON.stringify(settings)) {
+      settings = stored;
+    }
+    revision += 1;
+    listeners.forEach(listener => listener());
+  }
+
+  return {
+    store: afterWrites(store, announce),
+    getRevision: () => revision,
+    getSettings: () => settings,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
