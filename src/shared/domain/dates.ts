@@ -82,22 +82,28 @@ export function formatDate(date: LocalDate, pattern: string): string {
 const share = (a: LocalDate, b: LocalDate, part: 'YYYY' | 'YYYY-MM') =>
   a.startsWith(b.slice(0, part.length));
 
-/** "Thu 7 Jan", with the year once it could be mistaken. */
-export function formatDay(date: LocalDate, today: LocalDate): string {
-  const isNear =
-    share(date, today, 'YYYY') || Math.abs(daysBetween(date, today)) < 90;
-  return formatDate(date, isNear ? 'EEE d MMM' : 'EEE d MMM yyyy');
+/** Whether the date can go without its year and not be mistaken. */
+function isNear(date: LocalDate, today: LocalDate): boolean {
+  return share(date, today, 'YYYY') || Math.abs(daysBetween(date, today)) < 90;
 }
 
-/** "4–10 Jan", "28 Dec 2026 – 3 Jan 2027" */
+/** "Thu 7 Jan" */
+export function formatDay(date: LocalDate, today: LocalDate): string {
+  return formatDate(date, isNear(date, today) ? 'EEE d MMM' : 'EEE d MMM yyyy');
+}
+
+/** "4–10 Jan", "28 Dec 2020 – 3 Jan 2021" */
 export function formatRange({ from, to }: DateRange, today: LocalDate): string {
   if (from === to) {
     return formatDay(from, today);
   }
-  if (!share(from, to, 'YYYY')) {
+  if (!share(from, to, 'YYYY') && !isNear(from, today)) {
     return `${formatDate(from, 'd MMM yyyy')} – ${formatDate(to, 'd MMM yyyy')}`;
   }
-  const end = formatDate(to, share(to, today, 'YYYY') ? 'd MMM' : 'd MMM yyyy');
+  const end = formatDate(
+    to,
+    isNear(from, today) && isNear(to, today) ? 'd MMM' : 'd MMM yyyy',
+  );
   return share(from, to, 'YYYY-MM')
     ? `${formatDate(from, 'd')}–${end}`
     : `${formatDate(from, 'd MMM')} – ${end}`;

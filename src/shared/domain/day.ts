@@ -35,6 +35,9 @@ export interface DayLine extends Line {
   planned: Line | null;
 }
 
+/** What the resource form gives. On a crew's line, hours and amount used are null. */
+export type EditedLine = Line & Pick<DayLine, 'hours' | 'used'>;
+
 export interface Income {
   description: string;
   amount: Cents;
@@ -91,6 +94,9 @@ export interface StoredDay extends DaySummary, CategoryCosts {
 export interface ShiftDay extends StoredDay {
   snapshot: DaySnapshot;
 }
+
+/** A day that has been worked out but not saved. */
+export type DayResult = Omit<ShiftDay, 'id' | 'createdAt' | 'updatedAt'>;
 
 export function asPlanned(id: string, line: Line): DayLine {
   return {

@@ -42,6 +42,9 @@ export function createFormat(region: Region) {
     /** $15.00 or $17.3618 */
     rate: (value: Decimal, symbol: string) =>
       withSymbol(rounded(value, 4), symbol),
+    /** A worked-out rate, to the cent unless it is under 1: $42.51, $0.5457 */
+    averageRate: (value: Decimal, symbol: string) =>
+      withSymbol(rounded(value, Big(value).lt(1) ? 4 : 2), symbol),
     /** An entered figure, in full: 12,500.125 */
     figure: unsigned,
     /** An entered figure with its unit: 62.5 m */

@@ -34,7 +34,7 @@ const instantShape = v.pipe(
   v.string(),
   v.check(text => !Number.isNaN(Date.parse(text))),
 );
-const dateShape = v.pipe(v.string(), v.check(isLocalDate));
+export const dateShape = v.pipe(v.string(), v.check(isLocalDate));
 
 export const lineShape = v.object({
   category: v.picklist(CATEGORIES),

@@ -26,6 +26,14 @@ export interface DateSum extends Totals {
   currency: string;
 }
 
+/** One period of a chart. */
+export interface Bar extends Totals {
+  /** Names the period in full, and is unique in its chart. */
+  title: string;
+  /** A few characters for the axis. */
+  tick: string;
+}
+
 export interface LostTimeSum {
   reason: LostReason;
   currency: string;

@@ -117,12 +117,10 @@ export function createSqliteVault(
     await withCopy(files, COPY.incoming, async ({ db, write }) => {
       if ((await db.select().from(manifest)).length === 0) {
         await write(
-          db
-            .insert(manifest)
-            .values({
-              settings: JSON.stringify(await preferences.getSettings()),
-              unreadableDays: 0,
-            }),
+          db.insert(manifest).values({
+            settings: JSON.stringify(await preferences.getSettings()),
+            unreadableDays: 0,
+          }),
         );
       }
     });

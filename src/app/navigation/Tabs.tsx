@@ -1,0 +1,80 @@
+import {
+  type BottomTabBarProps,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import HardHat from 'lucide-react-native/icons/hard-hat';
+import Settings from 'lucide-react-native/icons/settings';
+import { View } from 'react-native';
+import { CrewsScreen } from '../../features/crews';
+import { ReportsScreen } from '../../features/reports';
+import { SettingsScreen } from '../../features/settings';
+import { Icon } from '../../shared/ui/components/Icon';
+import { Text } from '../../shared/ui/components/Text';
+import { Touch } from '../../shared/ui/components/Touch';
+import { COLUMN, themedStyles } from '../../shared/ui/theme';
+import { tabScreenLayout } from './screenLayouts';
+
+const TABS = [
+  { name: 'Crews', icon: HardHat, screen: CrewsScreen },
+  { name: 'Reports', icon: ChartColumn, screen: ReportsScreen },
+  { name: 'Settings', icon: Settings, screen: SettingsScreen },
+] as const;
+
+const Tab =
+  createBottomTabNavigator<Record<(typeof TABS)[number]['name'], undefined>>();
+
+/** The library's own bar has a fixed height, which clips large text. */
+function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {TABS.map(({ name, icon }, index) => {
+          const isSelected = index === state.index;
+          const colour = isSelected ? 'link' : 'secondary';
+          return (
+            <Touch
+              key={name}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}
+            >
+              <Icon glyph={icon} colour={colour} size={24} />
+              <Text variant="caption" colour={colour}>
+                {name}
+              </Text>
+            </Touch>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const drawTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
+
+export function Tabs() {
+  return (
+    <Tab.Navigator
+      tabBar={drawTabBar}
+      screenLayout={tabScreenLayout}
+      screenOptions={{ headerShown: false }}
+    >
+      {TABS.map(({ name, screen }) => (
+        <Tab.Screen key={name} name={name} component={screen} />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  bar: {
+    borderTopWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.card,
+  },
+  tabs: { ...COLUMN, flexDirection: 'row', paddingHorizontal: 0 },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 8 },
+}));

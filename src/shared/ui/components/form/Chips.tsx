@@ -1,0 +1,103 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { GUTTER, themedStyles, TOUCH_TARGET } from '../../theme';
+import { type Glyph, Icon } from '../Icon';
+import { Text } from '../Text';
+import { Touch } from '../Touch';
+
+interface ChipProps {
+  label: string;
+  onPress(): void;
+  /** Given only for one of a set, where it makes the chip a radio button. */
+  isChosen?: boolean;
+  icon?: Glyph;
+}
+
+export function Chip({ label, onPress, isChosen, icon }: ChipProps) {
+  const styles = useStyles();
+  return (
+    <Touch
+      role={isChosen === undefined ? 'button' : 'radio'}
+      aria-checked={isChosen}
+      onPress={onPress}
+      style={[styles.chip, isChosen && styles.chosen]}
+    >
+      <Text variant="chip" colour={isChosen ? 'onPrimary' : 'text'}>
+        {label}
+      </Text>
+      {icon && <Icon glyph={icon} size={16} />}
+    </Touch>
+  );
+}
+
+export function ChipRow({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  return <View style={[styles.row, styles.wrapping]}>{children}</View>;
+}
+
+interface ChoiceProps<T> {
+  label: string;
+  options: readonly T[];
+  labelOf(option: T): string;
+  value: T | null;
+  onChange(option: T): void;
+  /** One line that scrolls sideways, in place of several. */
+  isScrolling?: boolean;
+}
+
+export function Choice<T extends string | number>({
+  label,
+  options,
+  labelOf,
+  value,
+  onChange,
+  isScrolling = false,
+}: ChoiceProps<T>) {
+  const styles = useStyles();
+  const group = (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.row, isScrolling ? styles.padded : styles.wrapping]}
+    >
+      {options.map(option => (
+        <Chip
+          key={option}
+          label={labelOf(option)}
+          isChosen={option === value}
+          onPress={() => onChange(option)}
+        />
+      ))}
+    </View>
+  );
+  return isScrolling ? (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.bleeding}
+    >
+      {group}
+    </ScrollView>
+  ) : (
+    group
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  chip: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: 13,
+    paddingVertical: 6,
+    borderRadius: TOUCH_TARGET / 2,
+    backgroundColor: palette.muted,
+  },
+  chosen: { backgroundColor: palette.primary },
+  row: { flexDirection: 'row', gap: 6 },
+  wrapping: { flexWrap: 'wrap' },
+  padded: { paddingHorizontal: GUTTER },
+  bleeding: { flexGrow: 0, flexShrink: 0, marginHorizontal: -GUTTER },
+}));

@@ -1,0 +1,10 @@
+export { Checkbox } from './Checkbox';
+export { Chip, ChipRow, Choice } from './Chips';
+export { DateField } from './DateField';
+export { FieldFrame, FieldPair } from './FieldFrame';
+export {
+  type FieldHandle,
+  FigureField,
+  NoteField,
+  TextField,
+} from './TextField';
