@@ -1,0 +1,73 @@
+import { useCallback, useState } from 'react';
+import { loadPlan } from '../../../shared/application/loadPlans';
+import type { Store } from '../../../shared/application/ports/Store';
+import { costCrew, type CrewTotals } from '../../../shared/domain/costing';
+import type { CrewPlan, Resource } from '../../../shared/domain/crew';
+import { MAX_CREW_LINES } from '../../../shared/domain/limits';
+import { useAttempt } from '../../../shared/ui/hooks/useAction';
+import { type Query, useQuery } from '../../../shared/ui/hooks/useQuery';
+import { useStableCallback } from '../../../shared/ui/hooks/useStableCallback';
+import { useToast } from '../../../shared/ui/hooks/useToast';
+import { CREW_IS_FULL } from '../application/saveLines';
+import { useRemoveResource } from './useRemoveResource';
+
+export interface CostedPlan extends CrewPlan {
+  totals: CrewTotals;
+}
+
+/** The lines that the sheet goes through: none to add one, several to price them. */
+export interface SheetJob {
+  lines: Resource[];
+  isPricing: boolean;
+}
+
+export interface CrewDetailViewModel {
+  query: Query<CostedPlan | null>;
+  job: SheetJob | null;
+  add(): void;
+  edit(resource: Resource): void;
+  priceAll(): void;
+  remove(resource: Resource): void;
+  closeSheet(): void;
+}
+
+async function loadCostedPlan(
+  store: Store,
+  crewId: string,
+): Promise<CostedPlan | null> {
+  const plan = await loadPlan(store, crewId);
+  return plan && { ...plan, totals: costCrew(plan.crew, plan.resources) };
+}
+
+export function useCrewDetail(crewId: string): CrewDetailViewModel {
+  const query = useQuery(
+    useCallback((store: Store) => loadCostedPlan(store, crewId), [crewId]),
+  );
+  const [job, setJob] = useState<SheetJob | null>(null);
+  const showToast = useToast();
+  const attempt = useAttempt();
+  const removeResource = useRemoveResource();
+  const resources = query.data?.resources ?? [];
+
+  return {
+    query,
+    job,
+    add: () =>
+      resources.length < MAX_CREW_LINES
+        ? setJob({ lines: [], isPricing: false })
+        : showToast({ text: CREW_IS_FULL, isError: true }),
+    edit: useCallback(
+      resource => setJob({ lines: [resource], isPricing: false }),
+      [],
+    ),
+    priceAll: () =>
+      setJob({
+        lines: resources.filter(line => line.needsRate),
+        isPricing: true,
+      }),
+    remove: useStableCallback(resource =>
+      attempt(() => removeResource(resource)),
+    ),
+    closeSheet: () => setJob(null),
+  };
+}
