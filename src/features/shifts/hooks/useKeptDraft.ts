@@ -1,0 +1,36 @@
+import { useEffect, useRef } from 'react';
+import { useStore } from '../../../shared/ui/hooks/useSession';
+import { useStableCallback } from '../../../shared/ui/hooks/useStableCallback';
+import type { Draft } from '../application/drafts';
+
+/**
+ * Writes the draft on every change, so that it outlives the app. Returns the
+ * function that drops it. A new `subject` leaves the last one's draft in place.
+ */
+export function useKeptDraft(
+  subject: string,
+  key: string,
+  draft: Draft | null,
+) {
+  const store = useStore();
+  const kept = useRef<{ subject: string; key: string }>(null);
+
+  const keep = useStableCallback((text: string | null) => {
+    // The form still holds the text, and Save reports a failing disk itself.
+    const write = (...args: Parameters<typeof store.setDraft>) =>
+      store.setDraft(...args).catch(() => undefined);
+    const last = kept.current;
+    if (text !== null) {
+      void write(key, text);
+    }
+    if (last?.subject === subject && (text === null || last.key !== key)) {
+      void write(last.key, null);
+    }
+    kept.current = text === null ? null : { subject, key };
+  });
+
+  const text = draft && JSON.stringify(draft);
+  useEffect(() => keep(text), [keep, subject, key, text]);
+
+  return () => keep(null);
+}

@@ -1,0 +1,5 @@
+export { UnfinishedResults } from './components/UnfinishedResults';
+export { EditDayScreen } from './screens/EditDayScreen';
+export { NoWorkScreen } from './screens/NoWorkScreen';
+export { ResultsWalkScreen } from './screens/ResultsWalkScreen';
+export { ShiftResultScreen } from './screens/ShiftResultScreen';
