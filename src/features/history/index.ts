@@ -1,0 +1,2 @@
+export { HistoryScreen } from './screens/HistoryScreen';
+export { SavedDayScreen } from './screens/SavedDayScreen';

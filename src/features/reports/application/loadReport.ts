@@ -1,0 +1,107 @@
+import Big from 'big.js';
+import type { Store } from '../../../shared/application/ports/Store';
+import type { DateRange, LocalDate } from '../../../shared/domain/dates';
+import { type Cents, sumCents } from '../../../shared/domain/exact';
+import { CATEGORIES, type Category } from '../../../shared/domain/line';
+import {
+  addTotals,
+  type Bar,
+  type CrewSum,
+  type LostTimeSum,
+  profitOf,
+  type Totals,
+} from '../../../shared/domain/totals';
+import { toBars } from '../domain/bars';
+import { checkedDates, findMissingResults } from '../domain/missingResults';
+import { type Calendar, type Preset, rangeOf } from '../domain/ranges';
+import type { ReportFilter } from './exportReport';
+
+export interface ReportChoice {
+  range: Preset | DateRange;
+  /** Absent for all crews. */
+  crewIds?: string[];
+  /** Used if the range holds it. */
+  currency: string;
+}
+
+export interface MissingResult {
+  crewId: string;
+  crewName: string;
+  date: LocalDate;
+}
+
+export interface Report {
+  filter: ReportFilter;
+  /** All that the range holds. Everything else is in the filter's one. */
+  currencies: string[];
+  totals: Totals;
+  bars: Bar[];
+  /** Worst first. */
+  crews: CrewSum[];
+  costs: { category: Category; amount: Cents }[];
+  /** Most hours first. */
+  lostTime: LostTimeSum[];
+  missing: MissingResult[];
+}
+
+export async function loadReport(
+  store: Store,
+  choice: ReportChoice,
+  calendar: Calendar,
+): Promise<Report> {
+  const range =
+    typeof choice.range === 'string'
+      ? rangeOf(choice.range, calendar, await store.getDateSpan())
+      : choice.range;
+  const { crewIds } = choice;
+  const sums = await store.sumByCrew({ ...range, crewIds });
+  const currencies = [...new Set(sums.map(sum => sum.currency))].sort();
+  const currency = currencies.includes(choice.currency)
+    ? choice.currency
+    : (currencies[0] ?? choice.currency);
+  const crews = sums
+    .filter(sum => sum.currency === currency)
+    .sort((a, b) => Number(profitOf(a) - profitOf(b)));
+
+  const filter = { ...range, crewIds, currency };
+  const [byDate, lostTime, missing] = await Promise.all([
+    store.sumByDate(filter),
+    store.sumLostTime(filter),
+    loadMissing(store, filter, calendar.today),
+  ]);
+  return {
+    filter,
+    currencies,
+    totals: addTotals(crews),
+    bars: toBars(byDate, range, calendar),
+    crews,
+    costs: CATEGORIES.map(category => ({
+      category,
+      amount: sumCents(crews.map(crew => crew[`${category}Cost`])),
+    })),
+    lostTime: lostTime.sort((a, b) => Big(b.hours).cmp(a.hours)),
+    missing,
+  };
+}
+
+/** "Most crews" means the whole site's, whichever crews the report shows. */
+async function loadMissing(
+  store: Store,
+  { crewIds, ...range }: ReportFilter,
+  today: LocalDate,
+): Promise<MissingResult[]> {
+  const [days, firstDays] = await Promise.all([
+    store.listDays(checkedDates(range, today)),
+    store.listEndDays('first'),
+  ]);
+  const missing = findMissingResults(days, firstDays).filter(
+    ({ crewId }) => crewIds?.includes(crewId) ?? true,
+  );
+  const crews = await store.listCrews({
+    ids: missing.map(({ crewId }) => crewId),
+  });
+  return missing.map(gap => ({
+    ...gap,
+    crewName: crews.find(crew => crew.id === gap.crewId)?.name ?? '',
+  }));
+}
