@@ -1,0 +1,4 @@
+export { BackupReminder } from './components/BackupReminder';
+export { BackupSection } from './components/BackupSection';
+export { RestoreProvider } from './components/RestoreProvider';
+export { RecoveryScreen } from './screens/RecoveryScreen';
