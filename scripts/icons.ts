@@ -5,7 +5,7 @@ import { chromiumOptions } from './chromium';
 
 // Derives every icon from assets/mark.svg, which is one rect and plain paths.
 
-const DRAWABLES = 'android/app/src/main/res/drawable';
+const ANDROID_RES = 'android/app/src/main/res';
 const IOS_ASSETS = 'ios/Levelpeg/Images.xcassets';
 
 const svg = readFileSync('assets/mark.svg', 'utf8');
@@ -15,16 +15,15 @@ function write(path: string, content: string | Buffer) {
   writeFileSync(path, content);
 }
 
-/** An adaptive icon's layer is 108 wide, of which the middle 72 show. */
 function vectorDrawable(
-  paths: { fill: string | null; d: string | null }[],
-): string {
+  paths: { fill: string | null; d: string | null }[], margin: number): string {
+  const size = 72 + 2 * margin;
   return `<?xml version="1.0" encoding="utf-8"?>
 <!-- Generated from assets/mark.svg by npm run icons. -->
 <vector xmlns:android="http://schemas.android.com/apk/res/android"
-    android:width="108dp" android:height="108dp"
-    android:viewportWidth="108" android:viewportHeight="108">
-    <group android:translateX="18" android:translateY="18">
+    android:width="${size}dp" android:height="${size}dp"
+    android:viewportWidth="${size}" android:viewportHeight="${size}">
+    <group android:translateX="${margin}" android:translateY="${margin}">
 ${paths.map(({ fill, d }) => `        <path android:fillColor="${fill}" android:pathData="${d}" />`).join('\n')}
     </group>
 </vector>
@@ -55,14 +54,12 @@ async function main() {
     'src/shared/data/mark.generated.json',
     `${JSON.stringify({ ground, paths }, null, 2)}\n`,
   );
-  write(`${DRAWABLES}/ic_launcher_foreground.xml`, vectorDrawable(paths));
-  write(
-    `${DRAWABLES}/launch_mark.xml`,
-    vectorDrawable([
-      { fill: ground, d: 'M0 36a36 36 0 1 0 72 0a36 36 0 1 0-72 0z' },
-      ...paths,
-    ]),
-  );
+  // An adaptive icon's layer is 108 wide, of which the middle 72 show.
+  write(`${ANDROID_RES}/drawable/ic_launcher_foreground.xml`, vectorDrawable(paths, 18));
+  const disc = vectorDrawable([{ fill: ground, d: 'M0 36a36 36 0 1 0 72 0a36 36 0 1 0-72 0z' }, ...paths], 0);
+  write(`${ANDROID_RES}/drawable/launch_mark.xml`, disc);
+  // Android 7 has no adaptive icons.
+  write(`${ANDROID_RES}/mipmap-anydpi/ic_launcher.xml`, disc);
   // The App Store refuses an icon with transparency, and iOS rounds the corners itself.
   write(`${IOS_ASSETS}/AppIcon.appiconset/icon.png`, await draw(1024, ground));
   write(`${IOS_ASSETS}/LaunchMark.imageset/mark@3x.png`, await draw(288, null));
