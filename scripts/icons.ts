@@ -16,7 +16,9 @@ function write(path: string, content: string | Buffer) {
 }
 
 function vectorDrawable(
-  paths: { fill: string | null; d: string | null }[], margin: number): string {
+  paths: { fill: string | null; d: string | null }[],
+  margin: number,
+): string {
   const size = 72 + 2 * margin;
   return `<?xml version="1.0" encoding="utf-8"?>
 <!-- Generated from assets/mark.svg by npm run icons. -->
@@ -55,8 +57,14 @@ async function main() {
     `${JSON.stringify({ ground, paths }, null, 2)}\n`,
   );
   // An adaptive icon's layer is 108 wide, of which the middle 72 show.
-  write(`${ANDROID_RES}/drawable/ic_launcher_foreground.xml`, vectorDrawable(paths, 18));
-  const disc = vectorDrawable([{ fill: ground, d: 'M0 36a36 36 0 1 0 72 0a36 36 0 1 0-72 0z' }, ...paths], 0);
+  write(
+    `${ANDROID_RES}/drawable/ic_launcher_foreground.xml`,
+    vectorDrawable(paths, 18),
+  );
+  const disc = vectorDrawable(
+    [{ fill: ground, d: 'M0 36a36 36 0 1 0 72 0a36 36 0 1 0-72 0z' }, ...paths],
+    0,
+  );
   write(`${ANDROID_RES}/drawable/launch_mark.xml`, disc);
   // Android 7 has no adaptive icons.
   write(`${ANDROID_RES}/mipmap-anydpi/ic_launcher.xml`, disc);

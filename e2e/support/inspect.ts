@@ -32,9 +32,6 @@ function findLayoutFaults() {
     ) {
       const { overflowX } = getComputedStyle(parent);
       const edge = parent.getBoundingClientRect();
-      if (overflowX === 'auto') {
-        break;
-      }
       if (
         overflowX !== 'visible' &&
         (left < edge.left - 1 || right > edge.right + 1)

@@ -5,7 +5,6 @@ import Share from 'lucide-react-native/icons/share';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '../../../shared/ui/components/Button';
 import { EmptyState } from '../../../shared/ui/components/EmptyState';
-import { Inline } from '../../../shared/ui/components/layout';
 import {
   PageHeader,
   Screen,
@@ -28,7 +27,7 @@ export function CrewsScreen() {
   const overview = today && today.crews.length > 0 && (
     <View style={styles.overview}>
       <TodayHero {...today} onEnter={() => navigate('ResultsWalk')} />
-      <Inline style={styles.shortcuts}>
+      <View style={styles.shortcuts}>
         <Button
           kind="link"
           label="No work today"
@@ -41,7 +40,7 @@ export function CrewsScreen() {
           icon={Share}
           onPress={vm.shareTargets}
         />
-      </Inline>
+      </View>
       <UnfinishedResults />
       <BackupReminder />
     </View>
@@ -99,7 +98,8 @@ const styles = StyleSheet.create({
   overview: { gap: 12, paddingBottom: 12 },
   shortcuts: {
     justifyContent: 'space-around',
-    columnGap: 0,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
     marginVertical: -10,
     marginHorizontal: -8,
   },

@@ -15,8 +15,8 @@ import { useStableCallback } from '../../../shared/ui/hooks/useStableCallback';
 import {
   BASIS_LABELS,
   CATEGORY_LABELS,
-  describeBasis,
   describeRate,
+  rateSuffix,
 } from '../domain/describeLine';
 import { changeCategory } from '../domain/lineForm';
 import type { LineEditor } from '../hooks/useLineEditor';
@@ -102,7 +102,7 @@ export function LineSheet({
         <FigureField
           ref={rate}
           label="Rate"
-          suffix={`${denomination.currency} ${describeBasis(rateBasis, 'unit')}`}
+          suffix={rateSuffix(rateBasis, denomination)}
           onSubmit={onSubmit}
           {...bind('rate')}
         />

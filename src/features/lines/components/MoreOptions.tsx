@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { takesOvertime, takesStandby } from '../../../shared/domain/line';
 import { Button } from '../../../shared/ui/components/Button';
 import { FieldPair, FigureField } from '../../../shared/ui/components/form';
+import { rateSuffix } from '../domain/describeLine';
 import type { LineEditor } from '../hooks/useLineEditor';
 
 /** Overtime and standby, out of the way until they are asked for or in use. */
@@ -16,7 +17,7 @@ export function MoreOptions({
   if (!isOpen && overtimeAfter + overtimeRate + standbyRate !== '') {
     setIsOpen(true);
   }
-  const perHour = `${denomination.currency} per hour`;
+  const perHour = rateSuffix('per_hour', denomination);
 
   if (!takesOvertime(form.values) && !takesStandby(form.values)) {
     return null;

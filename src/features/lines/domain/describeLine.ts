@@ -18,7 +18,15 @@ export const BASIS_LABELS: Record<RateBasis, string> = {
   lump_sum_day: 'Lump sum per day',
 };
 
-export function describeBasis(basis: RateBasis, unit: string): string {
+/** Short enough to sit inside a narrow field: "$/h". */
+export function rateSuffix(
+  basis: RateBasis,
+  { unit, currency }: Denomination,
+): string {
+  return `${currency}/${{ per_hour: 'h', per_day: 'day', per_unit: unit, lump_sum_day: 'day' }[basis]}`;
+}
+
+function describeBasis(basis: RateBasis, unit: string): string {
   return {
     per_hour: 'per hour',
     per_day: 'per day',

@@ -17,7 +17,6 @@ export function ReportFilters({
     <>
       <Choice
         label="Range"
-        isScrolling
         options={PRESETS}
         labelOf={String}
         value={typeof choice.range === 'string' ? choice.range : null}

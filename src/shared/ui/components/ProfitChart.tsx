@@ -19,7 +19,7 @@ const MOST_LONG_TICKS = 4;
 function describeParts(bar: Bar, currency: string): string {
   return bar.dayCount === 0
     ? 'No results'
-    : `Revenue ${format.money(bar.revenue, currency)}, cost ${format.money(bar.totalCost, currency)}`;
+    : `Revenue ${format.money(bar.revenue, currency)}\nCost ${format.money(bar.totalCost, currency)}`;
 }
 
 function describe(bar: Bar, currency: string): string {

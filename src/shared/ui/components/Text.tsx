@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import {
   Text as NativeText,
   type TextProps,
@@ -16,6 +17,9 @@ interface Props extends TextProps {
 // Type that is large already grows less, so that a figure stays on its line.
 const LARGE: Variant[] = ['hero', 'heroLong', 'pageTitle'];
 
+/** So does text that never scrolls, or it would leave a form no room above the keyboard. */
+export const IsPinnedContext = createContext(false);
+
 export function Text({
   variant = 'body',
   colour = 'text',
@@ -24,9 +28,10 @@ export function Text({
   ...rest
 }: Props) {
   const styles = useStyles();
+  const isCapped = useContext(IsPinnedContext) || LARGE.includes(variant);
   return (
     <NativeText
-      maxFontSizeMultiplier={LARGE.includes(variant) ? 1.4 : undefined}
+      maxFontSizeMultiplier={isCapped ? 1.4 : undefined}
       style={[
         styles.fitting,
         styles[variant],

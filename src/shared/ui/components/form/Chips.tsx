@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
-import { GUTTER, themedStyles, TOUCH_TARGET } from '../../theme';
+import { View } from 'react-native';
+import { themedStyles, TOUCH_TARGET } from '../../theme';
 import { type Glyph, Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touch } from '../Touch';
@@ -32,7 +32,7 @@ export function Chip({ label, onPress, isChosen, icon }: ChipProps) {
 
 export function ChipRow({ children }: { children: ReactNode }) {
   const styles = useStyles();
-  return <View style={[styles.row, styles.wrapping]}>{children}</View>;
+  return <View style={styles.row}>{children}</View>;
 }
 
 interface ChoiceProps<T> {
@@ -41,8 +41,6 @@ interface ChoiceProps<T> {
   labelOf(option: T): string;
   value: T | null;
   onChange(option: T): void;
-  /** One line that scrolls sideways, in place of several. */
-  isScrolling?: boolean;
 }
 
 export function Choice<T extends string | number>({
@@ -51,15 +49,10 @@ export function Choice<T extends string | number>({
   labelOf,
   value,
   onChange,
-  isScrolling = false,
 }: ChoiceProps<T>) {
   const styles = useStyles();
-  const group = (
-    <View
-      role="radiogroup"
-      aria-label={label}
-      style={[styles.row, isScrolling ? styles.padded : styles.wrapping]}
-    >
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.row}>
       {options.map(option => (
         <Chip
           key={option}
@@ -69,17 +62,6 @@ export function Choice<T extends string | number>({
         />
       ))}
     </View>
-  );
-  return isScrolling ? (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.bleeding}
-    >
-      {group}
-    </ScrollView>
-  ) : (
-    group
   );
 }
 
@@ -96,8 +78,5 @@ const useStyles = themedStyles(palette => ({
     backgroundColor: palette.muted,
   },
   chosen: { backgroundColor: palette.primary },
-  row: { flexDirection: 'row', gap: 6 },
-  wrapping: { flexWrap: 'wrap' },
-  padded: { paddingHorizontal: GUTTER },
-  bleeding: { flexGrow: 0, flexShrink: 0, marginHorizontal: -GUTTER },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 }));

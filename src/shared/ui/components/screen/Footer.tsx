@@ -3,6 +3,7 @@ import { type LayoutChangeEvent, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { COLUMN, themedStyles } from '../../theme';
+import { IsPinnedContext } from '../Text';
 
 interface Props {
   /** Stays in view just above the buttons. */
@@ -19,8 +20,10 @@ export function Footer({ status, children, onLayout }: Props) {
   return (
     <View onLayout={onLayout} style={[styles.footer, clearance]}>
       <View style={styles.column}>
-        {status}
-        <View style={styles.buttons}>{children}</View>
+        <IsPinnedContext value>
+          {status}
+          <View style={styles.buttons}>{children}</View>
+        </IsPinnedContext>
       </View>
     </View>
   );

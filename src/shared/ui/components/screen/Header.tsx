@@ -19,7 +19,7 @@ export function Header({ title, subtitle, action }: Props) {
     <View style={styles.header}>
       <IconButton label="Back" icon={ChevronLeft} onPress={navigation.goBack} />
       <View style={styles.titles}>
-        <Text role="heading" variant="title">
+        <Text role="heading" variant={title.length > 30 ? 'strong' : 'title'}>
           {title}
         </Text>
         {subtitle ? (

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, themedStyles } from '../../theme';
+import { IsPinnedContext } from '../Text';
 import { Footer } from './Footer';
 import { SheetSlot } from './SheetSlot';
 import { Toasts } from './Toasts';
@@ -34,7 +35,9 @@ export function Screen({ header, children, status, buttons, sheet }: Props) {
         aria-hidden={Boolean(sheet)}
         style={[styles.fill, clearance]}
       >
-        <View style={styles.header}>{header}</View>
+        <View style={styles.header}>
+          <IsPinnedContext value>{header}</IsPinnedContext>
+        </View>
         <View style={styles.fill}>
           {children}
           {!sheet && <Toasts />}

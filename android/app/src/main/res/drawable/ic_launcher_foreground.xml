@@ -4,7 +4,7 @@
     android:width="108dp" android:height="108dp"
     android:viewportWidth="108" android:viewportHeight="108">
     <group android:translateX="18" android:translateY="18">
-        <path android:fillColor="#FFFFFF" android:pathData="M31 11h10a2 2 0 0 1 2 2v11H29V13a2 2 0 0 1 2-2zM29 34h14v15l-6.1 12.2a1 1 0 0 1-1.8 0L29 49z" />
-        <path android:fillColor="#FBBF24" android:pathData="M13.5 26.5h45a2.5 2.5 0 0 1 0 5h-45a2.5 2.5 0 0 1 0-5z" />
+        <path android:fillColor="#FFFFFF" android:pathData="M19 16h9a2 2 0 0 1 2 2v13.5H17V18a2 2 0 0 1 2-2zM17 39.5h13V47l-5.6 11.2a1 1 0 0 1-1.8 0L17 47z" />
+        <path android:fillColor="#FBBF24" android:pathData="M17 33.5h41a2 2 0 0 1 0 4H17zM39 18h14a1 1 0 0 1 0.86 1.5l-7 11.5a1 1 0 0 1-1.72 0l-7-11.5A1 1 0 0 1 39 18z" />
     </group>
 </vector>
