@@ -124,6 +124,10 @@ function bundle(platform: Platform): string[] {
     statSync(script).size < MAX_BYTES,
     `The ${platform} bundle is over 4 MB`,
   );
+  assert(
+    /__workletHash=\d/.test(readFileSync(script, 'utf8')),
+    `The ${platform} bundle has no compiled worklets, and would crash at launch`,
+  );
   return sources;
 }
 
