@@ -15,7 +15,7 @@ const onProgress = () => undefined;
 /** Resolves to a backup kept somewhere other than the device. */
 export async function takeBackup(device, store) {
   const path = join(scratchFolder(), 'kept.levelpeg');
-  await backUp(device.vault, store, '2027-01-07', onProgress);
+  await backUp({ vault: device.vault, store, today: '2027-01-07', onProgress });
   copyFileSync(device.sheet.shared.at(-1), path);
   return path;
 }

@@ -2,6 +2,7 @@ import Database from 'better-sqlite3';
 import * as fs from 'node:fs';
 import { join } from 'node:path';
 import type { IncomingFile } from '../src/shared/application/ports/BackupInbox';
+import type { ShareOutcome } from '../src/shared/application/ports/Vault';
 import type { KeyValueStorage } from '../src/shared/infrastructure/database/preferences';
 import {
   refuseRepeatedColumns,
@@ -68,7 +69,7 @@ export function nodeDevice(folder = scratchFolder()) {
   const remove = async (name: string) =>
     fs.rmSync(pathOf(name), { recursive: true, force: true });
   const drivers = new Map<string, SqlDriver>();
-  const sheet = { shared: [] as string[], isDismissed: false };
+  const sheet = { shared: [] as string[], outcome: 'shared' as ShareOutcome };
 
   const files: DatabaseFiles = {
     pathOf,
@@ -86,7 +87,7 @@ export function nodeDevice(folder = scratchFolder()) {
     async share(name, shownName) {
       fs.cpSync(pathOf(name), pathOf(`exports/${shownName}`));
       sheet.shared.push(pathOf(`exports/${shownName}`));
-      return !sheet.isDismissed;
+      return sheet.outcome;
     },
     async removeCopies() {
       await remove(SAFETY_FOLDER);

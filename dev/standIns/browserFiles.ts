@@ -37,7 +37,7 @@ export const browserFiles: DatabaseFiles = {
 
   async share(name, shownName) {
     download(shownName, await callWorker('read', pathOf(name)));
-    return true;
+    return 'shared';
   },
 
   async removeCopies() {

@@ -61,12 +61,12 @@ const calls = {
         await root.getDirectoryHandle(area, { create: true }),
       );
       pool = await sqlite.installOpfsSAHPoolVfs({ directory: area });
-      await pool.reserveMinimumCapacity(pool.getFileCount() + SPARE_FILES);
     }
     return isOurs;
   },
 
-  open(path: string): void {
+  async open(path: string): Promise<void> {
+    await pool.reserveMinimumCapacity(pool.getFileCount() + SPARE_FILES);
     databases.set(path, new pool.OpfsSAHPoolDb(path));
   },
 

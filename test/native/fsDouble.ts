@@ -27,13 +27,11 @@ export const writeFile = async (path, text, encoding) =>
   fs.writeFileSync(path, text, encoding);
 
 export const readDir = async folder =>
-  fs
-    .readdirSync(folder)
-    .map(name => ({
-      name,
-      path: `${folder}/${name}`,
-      mtime: fs.statSync(`${folder}/${name}`).mtime,
-    }));
+  fs.readdirSync(folder).map(name => ({
+    name,
+    path: `${folder}/${name}`,
+    mtime: fs.statSync(`${folder}/${name}`).mtime,
+  }));
 
 export async function mkdir(
   path,

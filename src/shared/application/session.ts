@@ -1,3 +1,4 @@
+import { differs } from '../domain/collections';
 import type { Settings } from '../domain/settings';
 import { afterWrites } from './afterWrites';
 import type { Store } from './ports/Store';
@@ -19,7 +20,7 @@ export async function startSession(store: Store): Promise<Session> {
   async function announce() {
     // The write has succeeded, so a failed read must not be reported as its failure.
     const stored = await store.getSettings().catch(() => settings);
-    if (JSON.stringify(stored) !== JSON.stringify(settings)) {
+    if (differs(stored, settings)) {
       settings = stored;
     }
     revision += 1;

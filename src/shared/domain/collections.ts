@@ -15,3 +15,18 @@ export function groupedBy<T, Key>(
   }
   return groups;
 }
+
+/** For plain data whose keys are always in the same order. */
+export function differs<T>(a: T, b: T): boolean {
+  return a !== b && JSON.stringify(a) !== JSON.stringify(b);
+}
+
+export function changedFields<T extends object>(now: T, before: T): Partial<T> {
+  const changed: Partial<T> = {};
+  for (const field in now) {
+    if (differs(now[field], before[field])) {
+      changed[field] = now[field];
+    }
+  }
+  return changed;
+}

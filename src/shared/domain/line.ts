@@ -1,3 +1,4 @@
+import { differs } from './collections';
 import type { Decimal } from './exact';
 
 export const CATEGORIES = [
@@ -71,7 +72,7 @@ export function bareLine(line: Line): Line {
 }
 
 export function isSameLine(a: Line, b: Line): boolean {
-  return JSON.stringify(bareLine(a)) === JSON.stringify(bareLine(b));
+  return !differs(bareLine(a), bareLine(b));
 }
 
 export function placeholderLine(

@@ -68,15 +68,18 @@ export const crewShape = v.object({
   planChangedAt: instantShape,
 });
 
-export const readSettings = jsonReader<Settings>(
-  v.object({
-    currency: textShape(MAX_LENGTH.currency),
-    defaultShiftHours: figureShape('shiftHours'),
-    csvFormat: v.picklist(CSV_FORMATS),
-    weekStartsOn: v.picklist(WEEKDAYS),
-    lastBackupOn: v.nullable(dateShape),
-    reminderDismissedOn: v.nullable(dateShape),
-  }),
+/** Partial, so that settings stored by an earlier release are still read. */
+export const readSettings = jsonReader<Partial<Settings>>(
+  v.partial(
+    v.object({
+      currency: textShape(MAX_LENGTH.currency),
+      defaultShiftHours: figureShape('shiftHours'),
+      csvFormat: v.picklist(CSV_FORMATS),
+      weekStartsOn: v.picklist(WEEKDAYS),
+      lastBackupOn: v.nullable(dateShape),
+      reminderDismissedOn: v.nullable(dateShape),
+    }),
+  ),
 );
 
 /** Makes a reader that gives null for text that is not JSON of this shape. */

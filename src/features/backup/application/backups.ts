@@ -7,23 +7,34 @@ import { type LocalDate, plusDays } from '../../../shared/domain/dates';
 
 const REMIND_AFTER_DAYS = 14;
 
-/** False if the share sheet was dismissed, which records nothing. */
-export async function backUp(
-  vault: Vault,
-  store: Store,
-  today: LocalDate,
-  onProgress: ProgressListener,
-): Promise<boolean> {
+interface BackupJob {
+  vault: Vault;
+  store: Store;
+  today: LocalDate;
+  onProgress: ProgressListener;
+  askIfShared(): Promise<boolean>;
+}
+
+/** A backup is recorded only once it is known to have been shared. */
+export async function backUp({
+  vault,
+  store,
+  today,
+  onProgress,
+  askIfShared,
+}: BackupJob): Promise<void> {
   const record = { lastBackupOn: today };
-  const isShared = await vault.shareBackup(
+  const outcome = await vault.shareBackup(
     `levelpeg-backup_${today}.levelpeg`,
     { ...(await store.getSettings()), ...record },
     onProgress,
   );
-  if (isShared) {
+  if (
+    outcome === 'shared' ||
+    (outcome === 'unknown' && (await askIfShared()))
+  ) {
     await store.setSettings(record);
   }
-  return isShared;
 }
 
 /**

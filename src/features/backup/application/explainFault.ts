@@ -38,7 +38,7 @@ const OF_THE_DATABASE: Partial<Record<Fault, string>> = {
   full: FULL,
 };
 
-const classify = (error: unknown): Fault =>
+export const classify = (error: unknown): Fault =>
   error instanceof UnusableFileError ? error.fault : faultOf(error);
 
 export function explainRestoreFault(error: unknown): string {

@@ -9,7 +9,7 @@ export function RestoreProvider({ children }: { children: ReactNode }) {
   return (
     <RestoreContext value={useMemo(() => ({ start, undo }), [start, undo])}>
       {children}
-      {step && <RestoreDialog step={step} flow={flow} />}
+      {step && <RestoreDialog key={flow.attempt} step={step} flow={flow} />}
     </RestoreContext>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useReducer, useRef, useState } from 'react';
 import type { IncomingFile } from '../../../shared/application/ports/BackupInbox';
 import type { Contents } from '../../../shared/application/ports/Vault';
 import { useAction } from '../../../shared/ui/hooks/useAction';
@@ -27,6 +27,8 @@ export interface RestoreActions {
 
 export interface RestoreFlow extends RestoreActions {
   step: RestoreStep | null;
+  /** Changes with each attempt, whose dialog is then presented afresh. */
+  attempt: number;
   progress: number;
   replace(): void;
   cancel(): void;
@@ -40,6 +42,11 @@ export function useRestoreFlow(): RestoreFlow {
   const reopen = useReopen();
   const showToast = useToast();
   const [step, setStep] = useState<RestoreStep | null>(null);
+  const [attempt, countAttempt] = useReducer((count: number) => count + 1, 0);
+  const begin = useStableCallback((first: RestoreStep) => {
+    countAttempt();
+    setStep(first);
+  });
   const [progress, onProgress] = useProgress();
   // The file whose verdict is still wanted: not one cancelled or followed by another.
   const awaited = useRef<IncomingFile>(null);
@@ -49,7 +56,7 @@ export function useRestoreFlow(): RestoreFlow {
       inbox.subscribe(async file => {
         awaited.current = file;
         onProgress(0);
-        setStep({ name: 'checking' });
+        begin({ name: 'checking' });
         const verdict = await vault
           .inspect(file, onProgress)
           .then<RestoreStep, RestoreStep>(
@@ -60,7 +67,7 @@ export function useRestoreFlow(): RestoreFlow {
           setStep(verdict);
         }
       }),
-    [inbox, vault, onProgress],
+    [inbox, vault, onProgress, begin],
   );
 
   const undo = useAction(
@@ -103,9 +110,10 @@ export function useRestoreFlow(): RestoreFlow {
 
   return {
     step,
+    attempt,
     progress: progress ?? 0,
     start: useStableCallback(() =>
-      inbox.choose ? inbox.choose() : setStep({ name: 'directions' }),
+      inbox.choose ? inbox.choose() : begin({ name: 'directions' }),
     ),
     undo: undo.run,
     replace: replace.run,

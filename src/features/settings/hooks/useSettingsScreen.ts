@@ -71,8 +71,8 @@ export function useSettingsScreen(): SettingsViewModel {
 
   const deleteAll = useAction(async () => {
     if (await confirm(DELETE_ALL)) {
-      await store.wipeAll();
-      await reopen();
+      // Even a wipe that fails late has changed what the screens should show.
+      await store.wipeAll().finally(reopen);
       showToast({ text: 'All data deleted', endsOffers: true });
     }
   }, 'Could not delete everything, try again');

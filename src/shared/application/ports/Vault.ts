@@ -27,6 +27,9 @@ export interface Contents {
   dates: DateRange | null;
 }
 
+/** Android reports most real shares just as it reports a dismissal. */
+export type ShareOutcome = 'shared' | 'dismissed' | 'unknown';
+
 /** Hears the fraction done, from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;
 
@@ -34,14 +37,14 @@ export type ProgressListener = (fraction: number) => void;
 export interface Vault {
   /** Opens and migrates the database, closing any store opened before. */
   open(): Promise<Store>;
-  /** Resolves to false if the share sheet was dismissed. */
+  /** Checks the copy as a restore would, then shares it. */
   shareBackup(
     name: string,
     settings: Settings,
     onProgress: ProgressListener,
-  ): Promise<boolean>;
+  ): Promise<ShareOutcome>;
   /** Shares the database file as it is, for when it will not open. */
-  shareDatabase(name: string): Promise<boolean>;
+  shareDatabase(name: string): Promise<ShareOutcome>;
   /**
    * Checks a scratch copy of the file and keeps it for restore(). `present` is
    * null when the present data cannot be read.

@@ -24,8 +24,10 @@ export function createPreferences(storage: KeyValueStorage): Preferences {
   // A draft is written on each keystroke, and the last one must land last.
   const enqueue = createQueue();
   // A phone restored from its own backup can have crews but no settings.
-  const load = async () =>
-    readSettings(await storage.getItem(SETTINGS)) ?? DEFAULT_SETTINGS;
+  const load = async () => ({
+    ...DEFAULT_SETTINGS,
+    ...readSettings(await storage.getItem(SETTINGS)),
+  });
 
   return {
     getSettings: () => enqueue(load),

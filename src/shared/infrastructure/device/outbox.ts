@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import {
   CachesDirectoryPath,
   exists,
@@ -6,6 +7,7 @@ import {
   unlink,
 } from 'react-native-fs';
 import Share from 'react-native-share';
+import type { ShareOutcome } from '../../application/ports/Vault';
 
 /** On Android the share library can hand out files from the cache folder only. */
 export const OUTBOX = `${CachesDirectoryPath}/exports`;
@@ -19,12 +21,12 @@ export async function removeIfPresent(path: string): Promise<void> {
   }
 }
 
-/** Shares the file that `write` makes. False means that the sheet was dismissed. */
+/** Shares the file that `write` makes. */
 export async function shareFile(
   name: string,
   type: string,
   write: (path: string) => Promise<void>,
-): Promise<boolean> {
+): Promise<ShareOutcome> {
   await mkdir(OUTBOX);
   for (const old of await readDir(OUTBOX)) {
     if (old.name === name || Date.now() - Number(old.mtime) > KEPT_FOR_MS) {
@@ -44,5 +46,8 @@ export async function shareFile(
     type,
     failOnCancel: false,
   });
-  return isShared;
+  if (isShared) {
+    return 'shared';
+  }
+  return Platform.OS === 'android' ? 'unknown' : 'dismissed';
 }

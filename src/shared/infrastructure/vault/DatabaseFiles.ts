@@ -1,3 +1,4 @@
+import type { ShareOutcome } from '../../application/ports/Vault';
 import type { SqlDriver } from '../database/SqlDriver';
 
 export const LIVE_FILE = 'levelpeg.db';
@@ -18,8 +19,8 @@ export interface DatabaseFiles {
   remove(name: string): Promise<void>;
   /** Nothing may be at `to` yet. */
   move(from: string, to: string): Promise<void>;
-  /** Shares a copy, and resolves to false if the sheet was dismissed. */
-  share(name: string, shownName: string): Promise<boolean>;
+  /** Hands a copy to the share sheet. */
+  share(name: string, shownName: string): Promise<ShareOutcome>;
   /** Deletes the safety folder and all cached exports. */
   removeCopies(): Promise<void>;
 }

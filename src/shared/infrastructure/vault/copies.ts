@@ -1,8 +1,7 @@
-import { getTableName } from 'drizzle-orm/table';
 import type { Settings } from '../../domain/settings';
-import { type Connection, rebuildTables } from '../database/connection';
+import type { Connection } from '../database/connection';
 import { openDatabase } from '../database/openDatabase';
-import { manifest, TABLES } from '../database/schema';
+import { manifest } from '../database/schema';
 import {
   type DatabaseFiles,
   removeDatabase,
@@ -18,8 +17,8 @@ export const COPY = {
   fresh: `${SAFETY_FOLDER}/fresh.db`,
   /** The present data, while a restore has yet to commit. */
   replaced: `${SAFETY_FOLDER}/replaced.db`,
-  /** The same, once it has. */
-  undo: `${SAFETY_FOLDER}/undo.db`,
+  /** Restored data, waiting to take the place of a file that cannot be read. */
+  successor: `${SAFETY_FOLDER}/successor.db`,
 };
 
 type Work<T> = (connection: Connection) => Promise<T>;
@@ -77,21 +76,5 @@ export async function writeCopy(
       copy.db.delete(manifest),
       copy.db.insert(manifest).values(row),
     );
-  });
-}
-
-/** Swaps every row for the file's, manifest included, in one transaction. */
-export function replaceRows(target: Connection, path: string): Promise<void> {
-  const statements = TABLES.map(getTableName).flatMap(table => [
-    `DELETE FROM main.${table}`,
-    `INSERT OR ROLLBACK INTO main.${table} SELECT * FROM source.${table}`,
-  ]);
-  return target.alone(async execute => {
-    await execute('ATTACH ? AS source', [path]);
-    try {
-      await rebuildTables(execute, statements);
-    } finally {
-      await execute('DETACH source');
-    }
   });
 }

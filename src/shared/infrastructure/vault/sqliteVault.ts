@@ -12,31 +12,29 @@ import { createSqliteStore } from '../database/sqliteStore';
 import { toStorageError, withStorageErrors } from '../database/storageErrors';
 import { createQueue } from '../queue';
 import { auditRows, readContents } from './audit';
-import {
-  COPY,
-  replaceRows,
-  withCopy,
-  withFreshDatabase,
-  writeCopy,
-} from './copies';
-import {
-  type DatabaseFiles,
-  LIVE_FILE,
-  moveDatabase,
-  removeDatabase,
-  SAFETY_FOLDER,
-} from './DatabaseFiles';
+import { COPY, withCopy, writeCopy } from './copies';
+import { type DatabaseFiles, LIVE_FILE, removeDatabase } from './DatabaseFiles';
 import { inspectBackup } from './inspectBackup';
+import {
+  ensureManifest,
+  prepareSuccessor,
+  promoteSuccessor,
+  replaceRows,
+  restoreInPlace,
+} from './restoring';
+import { undoCopies } from './undoCopies';
 
 export function createSqliteVault(
   files: DatabaseFiles,
   storage: KeyValueStorage,
 ): Vault {
   const preferences = createPreferences(storage);
-  // The scratch files have fixed names, so only one job may use them at a time.
+  const undo = undoCopies(files);
+  // The scratch files have fixed names, so only one job may use each at a time.
   const enqueue = createQueue();
+  // Apart, so that a share sheet left open holds up no restore.
+  const enqueueBackup = createQueue();
   let live: Connection | null = null;
-  let hasUndo = false;
 
   function requireLive(): Connection {
     if (!live) {
@@ -52,14 +50,15 @@ export function createSqliteVault(
 
   async function open() {
     await close();
+    await promoteSuccessor(files);
     live = await openDatabase(await files.open(LIVE_FILE), { mayCreate: true });
     try {
+      await undo.load();
       await finishRestore(live);
-      hasUndo = await files.exists(COPY.undo);
       const store = createSqliteStore(live, preferences, files.removeCopies);
       // Damage that would stop the first screen leads to recovery instead.
       await store.listEndDays('last');
-      return afterWrites(store, forgetUndo);
+      return afterWrites(store, undo.clear);
     } catch (error) {
       await close();
       throw error;
@@ -70,87 +69,48 @@ export function createSqliteVault(
   async function finishRestore({ db, write }: Connection) {
     const [committed] = await db.select().from(manifest);
     if (committed) {
-      await moveDatabase(files, COPY.replaced, COPY.undo);
+      if (await files.exists(COPY.replaced)) {
+        await undo.push(COPY.replaced);
+      }
       await preferences.setSettings(readSettings(committed.settings) ?? {});
       await write(db.delete(manifest));
     }
   }
 
-  async function forgetUndo() {
-    if (hasUndo) {
-      hasUndo = false;
-      await removeDatabase(files, COPY.undo);
-    }
-  }
-
-  async function restoreInPlace(connection: Connection) {
-    try {
-      await writeCopy(files, connection, {
-        name: COPY.replaced,
-        settings: await preferences.getSettings(),
-      });
-      await replaceRows(connection, files.pathOf(COPY.incoming));
-    } catch (error) {
-      await removeDatabase(files, COPY.replaced);
-      throw error;
-    }
-  }
-
-  /** The file that cannot be read is set aside, never deleted. */
-  async function restoreBeside() {
-    await withFreshDatabase(files, fresh =>
-      replaceRows(fresh, files.pathOf(COPY.incoming)),
-    );
-    await close();
-    await removeDatabase(files, COPY.replaced);
-    await removeDatabase(files, COPY.undo);
-    await moveDatabase(
-      files,
-      LIVE_FILE,
-      `${SAFETY_FOLDER}/set-aside-${Date.now()}.db`,
-    );
-    await moveDatabase(files, COPY.fresh, LIVE_FILE);
-  }
-
   async function restore() {
-    // The manifest marks the commit, so a file that lacks one is given one.
-    await withCopy(files, COPY.incoming, async ({ db, write }) => {
-      if ((await db.select().from(manifest)).length === 0) {
-        await write(
-          db.insert(manifest).values({
-            settings: JSON.stringify(await preferences.getSettings()),
-            unreadableDays: 0,
-          }),
-        );
-      }
-    });
+    const settings = await preferences.getSettings();
+    await ensureManifest(files, settings);
     try {
-      await (live ? restoreInPlace(live) : restoreBeside());
+      await (live
+        ? restoreInPlace(files, live, settings)
+        : prepareSuccessor(files));
     } catch (error) {
       if (toStorageError(error).fault !== 'damaged') {
         throw error;
       }
-      await restoreBeside();
+      await prepareSuccessor(files);
     }
-    await removeDatabase(files, COPY.incoming);
+    // The restore has committed, and the next one overwrites a copy that is left.
+    await removeDatabase(files, COPY.incoming).catch(() => undefined);
   }
 
   async function undoRestore() {
-    if (!hasUndo) {
+    const replaced = undo.newest();
+    if (!replaced) {
       throw new Error('There is no restore to undo');
     }
     // Opening it migrates it, in case the app was updated since the restore.
-    await withCopy(files, COPY.undo, async () => undefined);
+    await withCopy(files, replaced, async () => undefined);
     await removeDatabase(files, COPY.replaced);
-    await replaceRows(requireLive(), files.pathOf(COPY.undo));
-    await forgetUndo();
+    await replaceRows(requireLive(), files.pathOf(replaced));
+    await undo.pop();
   }
 
   return withStorageErrors<Vault>({
     open: () => enqueue(open),
 
     shareBackup: (name, settings, onProgress) =>
-      enqueue(async () => {
+      enqueueBackup(async () => {
         try {
           await writeCopy(
             files,
@@ -164,7 +124,7 @@ export function createSqliteVault(
         }
       }),
 
-    shareDatabase: name => enqueue(() => files.share(LIVE_FILE, name)),
+    shareDatabase: name => files.share(LIVE_FILE, name),
 
     inspect: (file, onProgress) =>
       enqueue(async () => ({
@@ -174,7 +134,7 @@ export function createSqliteVault(
 
     discardInspected: () => enqueue(() => removeDatabase(files, COPY.incoming)),
     restore: () => enqueue(restore),
-    canUndoRestore: async () => hasUndo,
+    canUndoRestore: async () => undo.newest() !== null,
     undoRestore: () => enqueue(undoRestore),
   });
 }

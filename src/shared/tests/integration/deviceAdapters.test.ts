@@ -75,10 +75,10 @@ describe.each(['android', 'ios'])('on %s', platform => {
     dismissNextShare();
     expect(
       await vault.shareBackup('b.levelpeg', DEFAULT_SETTINGS, jest.fn()),
-    ).toBe(false);
+    ).toBe(platform === 'ios' ? 'dismissed' : 'unknown');
     expect(
       await vault.shareBackup('b.levelpeg', DEFAULT_SETTINGS, jest.fn()),
-    ).toBe(true);
+    ).toBe('shared');
     expect(readFileSync(`${EXPORTS}/b.levelpeg`, 'latin1').slice(68, 72)).toBe(
       'LVPG',
     );

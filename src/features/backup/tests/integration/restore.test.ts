@@ -84,11 +84,66 @@ test('back up, delete all and restore gives the same files and settings', async 
   );
 });
 
-test('a dismissed share sheet records no backup', async () => {
-  const { device, store } = await deviceWith('North', 1);
-  device.sheet.isDismissed = true;
-  await backUp(device.vault, store, TODAY, jest.fn());
-  expect((await store.getSettings()).lastBackupOn).toBeNull();
+test.each([
+  ['shared', false, TODAY],
+  ['dismissed', true, null],
+  ['unknown', false, null],
+  ['unknown', true, TODAY],
+])(
+  'a share that is %s, with the user answering %s, records %s',
+  async (outcome, answer, recorded) => {
+    const { device, store } = await deviceWith('North', 1);
+    device.sheet.outcome = outcome;
+    await backUp({
+      vault: device.vault,
+      store,
+      today: TODAY,
+      onProgress: jest.fn(),
+      askIfShared: async () => answer,
+    });
+    expect((await store.getSettings()).lastBackupOn).toBe(recorded);
+  },
+);
+
+test("two restores in a row can both be undone, back to the user's own data", async () => {
+  const { device, store } = await deviceWith('New', 3);
+  const states = [
+    await readEverything(store),
+    await readEverything(await restoreFrom(device, backup)),
+  ];
+  await restoreFrom(device, edited("UPDATE days SET note = ''"));
+  for (const state of states.reverse()) {
+    await device.vault.undoRestore();
+    expect(await readEverything(await device.vault.open())).toEqual(state);
+  }
+});
+
+test('a backup made before a setting existed restores', async () => {
+  const { device } = await deviceWith('New', 0);
+  const store = await restoreFrom(
+    device,
+    edited(
+      "UPDATE manifest SET settings = json_remove(settings, '$.weekStartsOn')",
+    ),
+  );
+  expect(await store.getSettings()).toMatchObject({
+    currency: 'Old',
+    weekStartsOn: 1,
+  });
+});
+
+test('a recovery that stops between its two moves ends at the next start', async () => {
+  const device = nodeDevice();
+  fs.writeFileSync(device.livePath, 'scrambled'.repeat(500));
+  const { move } = device.files;
+  device.files.move = (from, to) =>
+    to === 'levelpeg.db'
+      ? Promise.reject(new Error('Stopped'))
+      : move(from, to);
+  await expect(restoreFrom(device, backup)).rejects.toThrow('Stopped');
+  expect(
+    await (await nodeDevice(device.folder).vault.open()).listDays({}),
+  ).toHaveLength(40);
 });
 
 test('a restore can be undone, even after a restart, until the next write', async () => {
