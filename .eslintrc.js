@@ -58,6 +58,7 @@ module.exports = {
     'prettier',
   ],
   plugins: ['import'],
+  settings: { 'import/ignore': ['node_modules'] },
   rules: {
     'react-native/no-raw-text': 'error',
     'react-native/no-inline-styles': 'error',
@@ -68,6 +69,10 @@ module.exports = {
     ],
   },
   overrides: [
+    {
+      files: ['dev/main.tsx'],
+      rules: { 'react-native/no-raw-text': ['error', { skip: ['p'] }] },
+    },
     {
       files: ['*.js', 'test/**', '**/tests/**'],
       rules: { '@typescript-eslint/no-require-imports': 'off' },

@@ -5,7 +5,7 @@ import {
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import Settings from 'lucide-react-native/icons/settings';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { CrewsScreen } from '../../features/crews';
 import { ReportsScreen } from '../../features/reports';
 import { SettingsScreen } from '../../features/settings';
@@ -21,6 +21,9 @@ const TABS = [
   { name: 'Settings', icon: Settings, screen: SettingsScreen },
 ] as const;
 
+// VoiceOver knows tabs only as the children of a tab bar.
+const TAB_LIST = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
+
 const Tab =
   createBottomTabNavigator<Record<(typeof TABS)[number]['name'], undefined>>();
 
@@ -29,7 +32,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.tabs}>
+      <View accessibilityRole={TAB_LIST} style={styles.tabs}>
         {TABS.map(({ name, icon }, index) => {
           const isSelected = index === state.index;
           const colour = isSelected ? 'link' : 'secondary';

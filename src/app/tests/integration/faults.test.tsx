@@ -139,6 +139,17 @@ test('a day with unreadable lines is listed, and can be entered again', async ()
   ]);
 });
 
+test('data too damaged to back up can still be shared as it is', async () => {
+  const { device, store } = await renderApp(site);
+  await device.sql("UPDATE resources SET description = ''");
+  await press('tab', 'Settings');
+  await tap('Back up', 'Share the data file');
+  expect(device.sheet.shared).toEqual([
+    expect.stringContaining('levelpeg-data_'),
+  ]);
+  expect((await store.getSettings()).lastBackupOn).toBeNull();
+});
+
 test('a failed read offers to try again', async () => {
   const { device } = await renderApp(site);
   await device.sql('ALTER TABLE resources RENAME TO mislaid');

@@ -55,6 +55,7 @@ describe.each(['android', 'ios'])('the phone entry on %s', platform => {
   beforeEach(() => {
     jest.replaceProperty(Platform, 'OS', platform);
     Linking.getInitialURL.mockResolvedValue(null);
+    Linking.addEventListener.mockClear();
   });
 
   test('starts empty, and Restore leads to opening a backup from another app', async () => {
@@ -65,7 +66,7 @@ describe.each(['android', 'ios'])('the phone entry on %s', platform => {
     await tap('Restore');
     await sees(/Find the file that ends in .levelpeg/);
 
-    const [, onUrl] = Linking.addEventListener.mock.calls.at(-1);
+    const [[, onUrl]] = Linking.addEventListener.mock.calls;
     await act(() =>
       onUrl({ url: platform === 'ios' ? 'file:///gone' : 'content://gone' }),
     );

@@ -63,11 +63,11 @@ export interface RateChange {
   after: Resource;
 }
 
-/** Other active crews' lines that are still at the rate this one has just left. */
+/** Other active crews, with their lines that are still at the rate this one has left. */
 export async function findAtOldRate(
   store: Store,
   { crew, before, after }: RateChange,
-): Promise<Resource[]> {
+): Promise<CrewPlan[]> {
   const isLike = (line: Line) =>
     !line.needsRate &&
     isSameThing(line, after) &&
@@ -80,20 +80,26 @@ export async function findAtOldRate(
       other =>
         other.crew.id !== crew.id && pricesAlike(after, crew, other.crew),
     )
-    .flatMap(other => other.resources)
-    .filter(line => isLike(line) && line.rate === before.rate);
+    .map(other => ({
+      ...other,
+      resources: other.resources.filter(
+        line => isLike(line) && line.rate === before.rate,
+      ),
+    }))
+    .filter(other => other.resources.length > 0);
 }
 
 export async function spreadRate(
   store: Store,
   change: RateChange,
-): Promise<Resource[]> {
+): Promise<CrewPlan[]> {
   const updatedAt = new Date().toISOString();
-  const lines = (await findAtOldRate(store, change)).map(line => ({
-    ...line,
-    rate: change.after.rate,
-    updatedAt,
-  }));
-  await saveResources(store, lines);
-  return lines;
+  const others = await findAtOldRate(store, change);
+  await saveResources(
+    store,
+    others
+      .flatMap(other => other.resources)
+      .map(line => ({ ...line, rate: change.after.rate, updatedAt })),
+  );
+  return others;
 }

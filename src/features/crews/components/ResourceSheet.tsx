@@ -20,8 +20,11 @@ export function ResourceSheet({ plan, job, onClose }: Props) {
   return (
     <LineSheet
       editor={vm.editor}
+      // With the keypad up, Description can be scrolled out of sight.
       title={
-        job.isPricing ? `Price ${vm.position} of ${job.lines.length}` : title
+        job.isPricing
+          ? `${job.lines[vm.position - 1]?.description} · ${vm.position} of ${job.lines.length}`
+          : title
       }
       onSubmit={vm.save}
       status={<Notice {...vm.impact} />}
@@ -31,6 +34,7 @@ export function ResourceSheet({ plan, job, onClose }: Props) {
             <Button
               label={job.isPricing ? 'Not used' : 'Remove'}
               kind="secondary"
+              ignoresDoubleTap={vm.hasNext}
               onPress={vm.remove}
             />
           )}

@@ -1,10 +1,10 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { format } from '../../../shared/domain/format';
 import { profitOf } from '../../../shared/domain/totals';
 import { IncompleteBadge } from '../../../shared/ui/components/Badge';
 import { Button } from '../../../shared/ui/components/Button';
 import { Hero } from '../../../shared/ui/components/Card';
-import { Inline, Split } from '../../../shared/ui/components/layout';
+import { Inline } from '../../../shared/ui/components/layout';
 import { HeroText, Text } from '../../../shared/ui/components/Text';
 import type { Today } from '../application/loadToday';
 
@@ -34,23 +34,21 @@ export function TodayHero({
 
   return (
     <Hero>
-      <Split
-        isStartWhole
-        end={
-          <>
-            <Text variant="eyebrow" colour="onPrimarySoft">
-              This week
-            </Text>
-            {amounts('week')}
-          </>
-        }
-      >
-        <Text
-          variant="eyebrow"
-          colour="onPrimarySoft"
-        >{`Today · ${enteredCount} of ${crews.length} entered`}</Text>
-        <View>{amounts('today')}</View>
-      </Split>
+      <Inline style={styles.periods}>
+        <View style={styles.period}>
+          <Text
+            variant="eyebrow"
+            colour="onPrimarySoft"
+          >{`Today · ${enteredCount} of ${crews.length} entered`}</Text>
+          {amounts('today')}
+        </View>
+        <View style={styles.period}>
+          <Text variant="eyebrow" colour="onPrimarySoft">
+            This week
+          </Text>
+          {amounts('week')}
+        </View>
+      </Inline>
       <Button
         kind="onHero"
         label={
@@ -63,3 +61,8 @@ export function TodayHero({
     </Hero>
   );
 }
+
+const styles = StyleSheet.create({
+  periods: { justifyContent: 'space-between', rowGap: 8 },
+  period: { maxWidth: '100%' },
+});

@@ -1,4 +1,4 @@
-import type { Resource } from '../../../shared/domain/crew';
+import type { CrewPlan } from '../../../shared/domain/crew';
 import { format } from '../../../shared/domain/format';
 import { useAttempt } from '../../../shared/ui/hooks/useAction';
 import { useStore } from '../../../shared/ui/hooks/useSession';
@@ -11,8 +11,11 @@ import {
 
 const OFFER_SECONDS = 10;
 
-const countCrews = (lines: Resource[]) =>
-  format.count(new Set(lines.map(line => line.crewId)).size, 'other crew');
+function nameCrews(plans: CrewPlan[]): string {
+  return plans.length === 1 || plans.length === 2
+    ? plans.map(({ crew }) => crew.name).join(' and ')
+    : format.count(plans.length, 'other crew');
+}
 
 /** After a rate changes, offers the same change for the other crews that paid it. */
 export function useRateOffer() {
@@ -23,7 +26,7 @@ export function useRateOffer() {
   async function accept(change: RateChange) {
     const changed = await spreadRate(store, change);
     showToast({
-      text: `${change.after.description} is now ${format.rate(change.after.rate, change.crew.currency)} in ${countCrews(changed)}`,
+      text: `${change.after.description} is now ${format.rate(change.after.rate, change.crew.currency)} in ${nameCrews(changed)}`,
     });
   }
 
@@ -31,7 +34,7 @@ export function useRateOffer() {
     const others = await findAtOldRate(store, change);
     if (others.length > 0) {
       showToast({
-        text: `${change.after.description} is still ${format.rate(change.before.rate, change.crew.currency)} in ${countCrews(others)}`,
+        text: `${change.after.description} is still ${format.rate(change.before.rate, change.crew.currency)} in ${nameCrews(others)}`,
         seconds: OFFER_SECONDS,
         action: {
           label: 'Apply to all',

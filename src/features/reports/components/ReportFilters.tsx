@@ -18,7 +18,7 @@ export function ReportFilters({
       <Choice
         label="Range"
         options={PRESETS}
-        labelOf={String}
+
         value={typeof choice.range === 'string' ? choice.range : null}
         onChange={preset => choose({ range: preset })}
       />
@@ -41,7 +41,7 @@ export function ReportFilters({
         <Choice
           label="Currency"
           options={report.currencies}
-          labelOf={String}
+
           value={report.filter.currency}
           onChange={currency => choose({ currency })}
         />

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import type { Store } from '../../../shared/application/ports/Store';
+import { changedFields } from '../../../shared/domain/collections';
 import { isLocalDate, type LocalDate } from '../../../shared/domain/dates';
 import { LOST_REASONS, type ShiftDay } from '../../../shared/domain/day';
 import {
@@ -8,6 +9,8 @@ import {
   jsonReader,
 } from '../../../shared/domain/shapes';
 import type { DayForm } from '../domain/dayForm';
+import type { DayPlan } from '../domain/dayPlan';
+import { rebaseChanges } from '../domain/lineChanges';
 
 /** Only what the user changed, so that the rest follows the crew as it is by then. */
 export type Draft = Partial<DayForm>;
@@ -49,12 +52,28 @@ export const correctionKey = (day: ShiftDay) =>
   `correction/${day.id}/${day.updatedAt}`;
 
 export function toDraft(form: DayForm, untouched: DayForm): Draft | null {
-  const changed = Object.entries(form).filter(
-    ([field, value]) =>
-      JSON.stringify(value) !==
-      JSON.stringify(untouched[field as keyof DayForm]),
-  );
-  return changed.length > 0 ? Object.fromEntries(changed) : null;
+  const changed = changedFields(form, untouched);
+  return Object.keys(changed).length > 0 ? changed : null;
+}
+
+export function resumeDraft(
+  plan: DayPlan,
+  untouched: DayForm,
+  draft: Draft = {},
+): DayForm {
+  const changedLines = draft.changedLines
+    ? rebaseChanges(plan, draft.changedLines)
+    : untouched.changedLines;
+  return { ...untouched, ...draft, changedLines };
+}
+
+/** A failure is let go: the form still has the text, and Save reports a bad disk. */
+export function keepDraft(
+  store: Store,
+  key: string,
+  text: string | null,
+): Promise<void> {
+  return store.setDraft(key, text).catch(() => undefined);
 }
 
 export async function loadDrafts(store: Store): Promise<Drafts> {

@@ -6,6 +6,7 @@ import type {
   DaySummary,
   ShiftDay,
 } from '../../../shared/domain/day';
+import { keepDraft, newResultKey } from './drafts';
 
 interface Saving {
   date: LocalDate;
@@ -36,6 +37,11 @@ export async function saveResults(
       createdAt: corrects?.createdAt ?? now,
       updatedAt: now,
     })),
+  );
+  await Promise.all(
+    results.map(({ crewId }) =>
+      keepDraft(store, newResultKey(crewId, date), null),
+    ),
   );
   return true;
 }

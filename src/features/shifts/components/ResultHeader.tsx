@@ -18,6 +18,11 @@ export function ResultHeader({
   const today = useToday();
   const parts = date === today ? about : [...about, formatDay(date, today)];
   return (
-    <Header title={RESULT_TITLE} subtitle={parts.join(' · ')} action={action} />
+    <Header
+      title={RESULT_TITLE}
+      subtitle={parts.join(' · ')}
+      isSubtitleKey
+      action={action}
+    />
   );
 }

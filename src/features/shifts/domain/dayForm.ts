@@ -6,6 +6,7 @@ import {
   type ShiftDay,
 } from '../../../shared/domain/day';
 import { fromCents } from '../../../shared/domain/exact';
+import { readFigure } from '../../../shared/domain/figures';
 import { format } from '../../../shared/domain/format';
 import type { DayPlan } from './dayPlan';
 
@@ -69,6 +70,25 @@ export function toDayForm({ snapshot, ...day }: ShiftDay): DayForm {
     })),
     changedLines: snapshot.lines.filter(isChanged),
   };
+}
+
+/**
+ * A no-work day that is given a production becomes a working day. Its few paid
+ * hours would then flatter it, so they follow unless the user has set them.
+ */
+export function followProduction(
+  plan: DayPlan,
+  form: DayForm,
+  saved: DayForm,
+  production = form.production,
+): Partial<DayForm> {
+  const hoursFor = (typed: string) =>
+    (readFigure(typed, 'production', plan.unit).value ?? '0') === '0'
+      ? saved.hoursWorked
+      : format.field(plan.shiftHours);
+  return form.isNoWork && form.hoursWorked === hoursFor(form.production)
+    ? { hoursWorked: hoursFor(production) }
+    : {};
 }
 
 export function isBlank({ description, amount }: IncomeRow): boolean {

@@ -1,5 +1,6 @@
+import { changedFields } from '../../../shared/domain/collections';
 import type { Resource } from '../../../shared/domain/crew';
-import type { DayLine } from '../../../shared/domain/day';
+import { asPlanned, type DayLine } from '../../../shared/domain/day';
 import {
   bareLine,
   inCategoryOrder,
@@ -49,6 +50,25 @@ export function withChange(
 
 export function withoutChange(changed: DayLine[], id: string): DayLine[] {
   return changed.filter(line => line.id !== id);
+}
+
+/** Carries what a draft changed over to the plan as it is now, and nothing else. */
+export function rebaseChanges(plan: DayPlan, drafted: DayLine[]): DayLine[] {
+  return drafted.flatMap(line => {
+    const present = plan.lines.find(({ id }) => id === line.id);
+    // A change means nothing for a line that has gone or is now charged another way.
+    if (
+      !line.planned ||
+      present?.rateBasis !== line.planned.rateBasis ||
+      present.category !== line.planned.category
+    ) {
+      return line.isOneOff ? line : [];
+    }
+    return withChange(plan, [], {
+      ...present,
+      ...changedFields(line, asPlanned(line.id, line.planned)),
+    });
+  });
 }
 
 /** Pricing a placeholder mends the plan; it is no departure from it. */

@@ -1,6 +1,7 @@
 import Big from 'big.js';
-import type { DaySummary } from '../../../shared/domain/day';
+import type { DayResult, DaySummary } from '../../../shared/domain/day';
 import type { Decimal } from '../../../shared/domain/exact';
+import { format } from '../../../shared/domain/format';
 
 export const RECENT_DAYS = 14;
 const TIMES_THE_MEDIAN = 5;
@@ -18,6 +19,18 @@ export function medianProduction(
   return lower && upper ? lower.plus(upper).div(2).toFixed() : null;
 }
 
-export function isUnusual(production: Decimal, median: Decimal): boolean {
-  return Big(production).gt(Big(median).times(TIMES_THE_MEDIAN));
+/** A quiet word about a production that may be a slip. It never blocks saving. */
+export function queryProduction(
+  { production, hoursWorked, unit }: DayResult,
+  median: Decimal | null,
+): string | undefined {
+  if (
+    median !== null &&
+    Big(production).gt(Big(median).times(TIMES_THE_MEDIAN))
+  ) {
+    return `Check this figure: a usual day is about ${format.measure(median, unit)}`;
+  }
+  return production !== '0' && hoursWorked === '0'
+    ? 'Check this figure: Hours worked is 0'
+    : undefined;
 }

@@ -14,20 +14,22 @@ import {
   correctionKey,
   type Drafts,
   newResultKey,
+  resumeDraft,
   toDraft,
 } from '../application/drafts';
 import { saveResults } from '../application/saveResults';
 import {
   type DayField,
   type DayForm,
+  followProduction,
   newDayForm,
   toDayForm,
 } from '../domain/dayForm';
 import type { DayPlan } from '../domain/dayPlan';
 import { type DayReading, readDayForm } from '../domain/readDayForm';
 import {
-  isUnusual,
   medianProduction,
+  queryProduction,
   RECENT_DAYS,
 } from '../domain/unusualProduction';
 import { useConfirmReplace } from './useConfirmReplace';
@@ -78,12 +80,18 @@ export function useDayForm({
   const keyOn = (day: LocalDate) =>
     corrects ? correctionKey(corrects) : newResultKey(plan.crewId, day);
   const form = useForm(
-    () => ({ ...untouchedOn(date), ...drafts.get(keyOn(date)) }),
+    () => resumeDraft(plan, untouchedOn(date), drafts.get(keyOn(date))),
     subject,
   );
   const { values } = form;
 
-  const draft = toDraft(values, untouchedOn(values.date));
+  const untouched = untouchedOn(values.date);
+  const update = (changes: Partial<DayForm>) =>
+    form.update({
+      ...followProduction(plan, values, untouched, changes.production),
+      ...changes,
+    });
+  const draft = toDraft(values, untouched);
   const dropDraft = useKeptDraft(subject, keyOn(values.date), draft);
   const leave = useLeaveGuard(draft !== null, dropDraft);
   const reading = readDayForm(plan, values, today);
@@ -118,15 +126,14 @@ export function useDayForm({
     isCorrection: corrects !== undefined,
     plan,
     values,
-    update: form.update,
-    bind: binder<DayField>(form, reading.problems),
+    update,
+    bind: binder<DayField>({ values, update }, reading.problems),
     reading,
     isChanged: draft !== null,
     existingDay,
-    productionWarning:
-      median && reading.preview && isUnusual(reading.preview.production, median)
-        ? `Check this figure: a usual day is about ${format.measure(median, plan.unit)}`
-        : undefined,
+    productionWarning: reading.preview
+      ? queryProduction(reading.preview, median)
+      : undefined,
     canSave: reading.result !== null && !save.isPending,
     save: save.run,
     dropDraft,

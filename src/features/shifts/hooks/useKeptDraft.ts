@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { useStore } from '../../../shared/ui/hooks/useSession';
 import { useStableCallback } from '../../../shared/ui/hooks/useStableCallback';
-import type { Draft } from '../application/drafts';
+import { type Draft, keepDraft } from '../application/drafts';
 
 /**
  * Writes the draft on every change, so that it outlives the app. Returns the
@@ -16,15 +16,12 @@ export function useKeptDraft(
   const kept = useRef<{ subject: string; key: string }>(null);
 
   const keep = useStableCallback((text: string | null) => {
-    // The form still holds the text, and Save reports a failing disk itself.
-    const write = (...args: Parameters<typeof store.setDraft>) =>
-      store.setDraft(...args).catch(() => undefined);
     const last = kept.current;
     if (text !== null) {
-      void write(key, text);
+      void keepDraft(store, key, text);
     }
     if (last?.subject === subject && (text === null || last.key !== key)) {
-      void write(last.key, null);
+      void keepDraft(store, last.key, null);
     }
     kept.current = text === null ? null : { subject, key };
   });

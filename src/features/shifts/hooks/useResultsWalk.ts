@@ -27,9 +27,14 @@ export interface WalkViewModel extends Walk {
   /** Changes whenever the form must start afresh. */
   turn: number;
   advance(): void;
-  /** `typed.onStay` is called if that crew is still the one on show. */
-  rebuild(date: LocalDate, typed?: { crewId: string; onStay(): void }): void;
+  rebuild(date: LocalDate, form?: DayFormViewModel): void;
 }
+
+const ALREADY_ENTERED = {
+  ...DISCARD_CHANGES,
+  message:
+    'This crew already has a result on that date, so what you typed for it cannot go there.',
+};
 
 async function loadWalk(store: Store, date: LocalDate): Promise<Walk> {
   const [round, drafts] = await Promise.all([
@@ -48,6 +53,7 @@ export function useTodaysWalk(): Query<Walk> {
 
 export function useResultsWalk(first: Walk): WalkViewModel {
   const store = useStore();
+  const confirm = useConfirm();
   const attempt = useAttempt('Could not load that date, try again');
   const [state, setState] = useState({ ...first, index: 0, turn: 0 });
 
@@ -60,24 +66,24 @@ export function useResultsWalk(first: Walk): WalkViewModel {
         turn: last.turn + 1,
       })),
 
-    rebuild: (date, typed) =>
+    rebuild: (date, form) =>
       attempt(async () => {
         const walk = await loadWalk(store, date);
-        // A figure typed before the date was changed stays with its crew, which goes first.
-        const staying = walk.crews.find(
-          ({ crew }) => crew.id === typed?.crewId,
-        );
-        const crews = staying
-          ? [...new Set([staying, ...walk.crews])]
-          : walk.crews;
-        setState(last => ({
-          ...walk,
-          crews,
-          index: 0,
-          turn: last.turn + (staying ? 0 : 1),
-        }));
-        if (staying) {
-          typed?.onStay();
+        const typedFor =
+          form?.isChanged &&
+          walk.crews.find(({ crew }) => crew.id === form.plan.crewId);
+        if (typedFor) {
+          // What was typed stays with its crew, which goes first.
+          form.update({ date });
+          setState(last => ({
+            ...last,
+            ...walk,
+            crews: [...new Set([typedFor, ...walk.crews])],
+            index: 0,
+          }));
+        } else if (!form?.isChanged || (await confirm(ALREADY_ENTERED))) {
+          form?.dropDraft();
+          setState(last => ({ ...walk, index: 0, turn: last.turn + 1 }));
         }
       }),
   };
@@ -117,12 +123,6 @@ export function useWalkStep(
       }
     },
 
-    changeDate: date =>
-      walk.rebuild(
-        date,
-        model.isChanged
-          ? { crewId: plan.crewId, onStay: () => model.update({ date }) }
-          : undefined,
-      ),
+    changeDate: date => walk.rebuild(date, model),
   };
 }

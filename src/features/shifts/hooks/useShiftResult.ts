@@ -6,7 +6,7 @@ import type { LocalDate } from '../../../shared/domain/dates';
 import { type Query, useQuery } from '../../../shared/ui/hooks/useQuery';
 import { useToday } from '../../../shared/ui/hooks/useToday';
 import type { Routes } from '../../../shared/ui/routes';
-import { type Drafts, listUnfinished, loadDrafts } from '../application/drafts';
+import { type Drafts, loadDrafts } from '../application/drafts';
 import { type DayPlan, planOfCrew } from '../domain/dayPlan';
 
 export interface NewResult {
@@ -16,7 +16,6 @@ export interface NewResult {
   drafts: Drafts;
 }
 
-/** Opens on the date asked for, else on the crew's unfinished result, else on today. */
 export function useShiftResult({
   crewId,
   date,
@@ -29,14 +28,11 @@ export function useShiftResult({
           loadPlan(store, crewId),
           loadDrafts(store),
         ]);
-        const unfinished = listUnfinished(drafts)
-          .filter(draft => draft.crewId === crewId)
-          .at(-1);
         return (
           crewPlan && {
             crew: crewPlan.crew,
             plan: planOfCrew(crewPlan),
-            date: date ?? unfinished?.date ?? today,
+            date: date ?? today,
             drafts,
           }
         );

@@ -73,7 +73,14 @@ function WalkStep({
         <ResultHeader
           about={about}
           date={vm.values.date}
-          action={<Button kind="link" label="Skip" onPress={vm.skip} />}
+          action={
+            <Button
+              kind="link"
+              label="Skip"
+              ignoresDoubleTap
+              onPress={vm.skip}
+            />
+          }
         />
       }
       buttons={

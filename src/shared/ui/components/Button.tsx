@@ -1,8 +1,10 @@
-import type { StyleProp, ViewStyle } from 'react-native';
+import { useEffect, useState } from 'react';
 import { type Colour, RADIUS, themedStyles, TOUCH_TARGET } from '../theme';
 import { type Glyph, Icon } from './Icon';
 import { Text } from './Text';
 import { Touch } from './Touch';
+
+const DOUBLE_TAP_MS = 350;
 
 const INK = {
   primary: 'onPrimary',
@@ -18,7 +20,8 @@ interface Props {
   kind?: keyof typeof INK;
   icon?: Glyph;
   isDisabled?: boolean;
-  style?: StyleProp<ViewStyle>;
+  /** For a button that stays put for the next item, which a double tap would hit too. */
+  ignoresDoubleTap?: boolean;
 }
 
 export function Button({
@@ -27,19 +30,29 @@ export function Button({
   kind = 'primary',
   icon,
   isDisabled = false,
-  style,
+  ignoresDoubleTap = false,
 }: Props) {
   const styles = useStyles();
+  const [isResting, setIsResting] = useState(false);
+  useEffect(() => {
+    if (isResting) {
+      const timer = setTimeout(() => setIsResting(false), DOUBLE_TAP_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [isResting]);
+
   const ink = isDisabled ? 'secondary' : INK[kind];
   return (
     <Touch
-      onPress={onPress}
-      disabled={isDisabled}
+      onPress={() => {
+        setIsResting(ignoresDoubleTap);
+        onPress();
+      }}
+      disabled={isDisabled || isResting}
       style={[
         styles.button,
         styles[kind],
         isDisabled && kind !== 'link' && styles.disabled,
-        style,
       ]}
     >
       {icon && <Icon glyph={icon} colour={ink} />}

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
+import { useStableCallback } from '../hooks/useStableCallback';
 import { GUTTER, themedStyles } from '../theme';
 import { Text } from './Text';
 
@@ -11,10 +12,32 @@ interface Props {
   onClose(): void;
 }
 
+const CLOSING_MS = 300;
+const openDialogs = new Set<() => void>();
+
+/** iOS never shows a dialog that was asked for while another was up, so that one closes first. */
+function useTurn(onClose: () => void): boolean {
+  const close = useStableCallback(onClose);
+  const [isShown, setIsShown] = useState(() => openDialogs.size === 0);
+  useEffect(() => {
+    openDialogs.forEach(closeOther => closeOther());
+    const timer = isShown
+      ? undefined
+      : setTimeout(() => setIsShown(true), CLOSING_MS);
+    openDialogs.add(close);
+    return () => {
+      clearTimeout(timer);
+      openDialogs.delete(close);
+    };
+  }, [close, isShown]);
+  return isShown;
+}
+
 export function Dialog({ title, children, actions, onClose }: Props) {
   const styles = useStyles();
   return (
     <Modal
+      visible={useTurn(onClose)}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

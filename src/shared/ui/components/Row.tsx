@@ -79,9 +79,11 @@ export function ActionRow({
   return (
     <View>
       <Row {...row} />
-      <Text variant="small" colour="secondary" style={styles.explanation}>
-        {detail}
-      </Text>
+      <View style={styles.explanation}>
+        <Text variant="small" colour="secondary">
+          {detail}
+        </Text>
+      </View>
     </View>
   );
 }

@@ -1,14 +1,11 @@
 import { useState } from 'react';
+import { differs } from '../../domain/collections';
 import type { Problem, Problems } from '../../domain/reading';
 
 export interface Form<Values> {
   values: Values;
   isChanged: boolean;
   update(changes: Partial<Values>): void;
-}
-
-export function differs<Values>(a: Values, b: Values): boolean {
-  return JSON.stringify(a) !== JSON.stringify(b);
 }
 
 /**

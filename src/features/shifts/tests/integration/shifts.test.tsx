@@ -135,6 +135,10 @@ test('no work spares crews with a result, and such a day can become a working on
     days: [buildDay(done, daysAgo(0), { production: '90' })],
   });
   const northsDays = () => store.readDays({ crewIds: [north.crew.id] });
+  await store.setDraft(
+    `new/${north.crew.id}/${daysAgo(0)}`,
+    '{"production":"4"}',
+  );
   await tap('No work today');
   expect(screen.getByRole('checkbox', { name: 'Done' })).not.toBeChecked();
   await press('radio', 'Access');
@@ -148,9 +152,13 @@ test('no work spares crews with a result, and such a day can become a working on
       lostReason: 'access',
     },
   ]);
+  expect(await store.listDrafts()).toEqual({});
 
   await tap(/Kerb north/, 'Enter shift result', 'Edit that day');
-  await fill({ Production: '50', 'Hours worked': '10' });
+  await fill({ Production: '5' });
+  await fill({ Production: '0' });
+  expect(field('Hours worked')).toHaveDisplayValue('0');
+  await fill({ Production: '50' });
   await tap('Save');
   expect(await northsDays()).toMatchObject([
     { isNoWork: false, lostTimeHours: '0', lostReason: null, profit: -90000n },
@@ -196,6 +204,18 @@ describe('the evening walk', () => {
     expect(await store.listDrafts()).toEqual({});
   });
 
+  test('asks before it leaves a typed figure behind', async () => {
+    const { store } = await renderApp(site);
+    await tap("Enter today's results", 'Skip');
+    await fill({ Production: '4', Date: daysAgo(1) });
+    await tap('Keep editing');
+    await sees('C · crew 2 of 2');
+    await fill({ Date: daysAgo(1) });
+    await tap('Discard');
+    await sees(/^A · crew 1 of 2/);
+    expect(await store.listDrafts()).toEqual({});
+  });
+
   test('queries a figure over five times the usual, without blocking it', async () => {
     await renderApp(site);
     await tap("Enter today's results", 'Skip');
@@ -211,13 +231,22 @@ test("a draft outlives the app, follows the crew's newer rates, and goes when di
   const { device, store } = await renderApp({ plans: [north] });
   await tap(/Kerb north/, 'Enter shift result');
   await fill({ Production: '50', Date: daysAgo(2) });
+  await tap(/^Changes for this day/, /^Excavator/);
+  await fill({ Hours: '5' });
+  await tap('Done', /^Kerb layer/);
+  await fill({ Quantity: '2' });
+  await tap('Done');
   screen.unmount();
 
+  await store.saveResource({ ...north.resources[0], rate: '200' });
+  await store.removeResource(north.resources[1].id, north.crew.updatedAt);
   await store.saveCrew({ ...north.crew, revenueRatePerUnit: '47' });
   await launch(device);
-  await tap(/^Unsaved result/);
+  await tap(/Kerb laying/, 'Enter shift result');
+  expect(field('Date')).toHaveDisplayValue(daysAgo(0));
+  await tap('Back', 'Back', /^Unsaved result/);
   expect(field('Date')).toHaveDisplayValue(daysAgo(2));
-  await sees('−$800.00');
+  await sees('+$600.00');
   await tap('Back', 'Keep editing', 'Back', 'Discard');
   expect(screen.queryByText('Unsaved result')).toBeNull();
   expect(await store.listDrafts()).toEqual({});

@@ -38,7 +38,7 @@ export function ChipRow({ children }: { children: ReactNode }) {
 interface ChoiceProps<T> {
   label: string;
   options: readonly T[];
-  labelOf(option: T): string;
+  labelOf?(option: T): string;
   value: T | null;
   onChange(option: T): void;
 }
@@ -46,7 +46,7 @@ interface ChoiceProps<T> {
 export function Choice<T extends string | number>({
   label,
   options,
-  labelOf,
+  labelOf = option => String(option),
   value,
   onChange,
 }: ChoiceProps<T>) {
@@ -72,7 +72,7 @@ const useStyles = themedStyles(palette => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: 13,
+    paddingHorizontal: 10.5,
     paddingVertical: 6,
     borderRadius: TOUCH_TARGET / 2,
     backgroundColor: palette.muted,

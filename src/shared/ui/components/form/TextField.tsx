@@ -10,6 +10,7 @@ import {
   useState,
 } from 'react';
 import {
+  Keyboard,
   Pressable,
   TextInput,
   type TextInputProps,
@@ -107,8 +108,11 @@ export function TextField({
     untouch,
     begin() {
       untouch();
-      // Text is selected only as the focus arrives.
-      if (text !== '' && input.current?.isFocused()) {
+      // Only the arrival of the focus selects the text and raises the keyboard.
+      if (
+        (text !== '' || !Keyboard.isVisible()) &&
+        input.current?.isFocused()
+      ) {
         input.current.blur();
       }
       input.current?.focus();
@@ -117,6 +121,8 @@ export function TextField({
 
   const shown =
     isTouched || text !== '' || problem?.isProvoked ? problem : undefined;
+  // People tap Done just to put the keypad away, so a key that saves never says it.
+  const actionKey = (next && 'next') ?? (onSubmit && 'go') ?? 'done';
   const submit = next ? () => next.current?.begin() : onSubmit;
 
   return (
@@ -149,7 +155,8 @@ export function TextField({
           value={text}
           placeholder={icon && label}
           placeholderTextColor={palette.secondary}
-          enterKeyHint={passed.multiline ? 'enter' : next ? 'next' : 'done'}
+          enterKeyHint={passed.multiline ? 'enter' : actionKey}
+          inputAccessoryViewButtonLabel={onSubmit && 'Save'}
           blurOnSubmit={submit ? false : undefined}
           onSubmitEditing={submit && (() => submit())}
           onChangeText={typed => {

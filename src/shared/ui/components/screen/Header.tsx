@@ -13,7 +13,12 @@ interface Props {
 }
 
 /** The top of a screen that was pushed onto another. */
-export function Header({ title, subtitle, action }: Props) {
+export function Header({
+  title,
+  subtitle,
+  action,
+  isSubtitleKey = false,
+}: Props & { isSubtitleKey?: boolean }) {
   const navigation = useAppNavigation();
   return (
     <View style={styles.header}>
@@ -23,7 +28,11 @@ export function Header({ title, subtitle, action }: Props) {
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="small" colour="secondary">
+          <Text
+            {...(isSubtitleKey
+              ? { variant: 'label' }
+              : { variant: 'small', colour: 'secondary' })}
+          >
             {subtitle}
           </Text>
         ) : null}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { COLUMN, themedStyles } from '../../theme';
 import { IsPinnedContext } from '../Text';
 import { Footer } from './Footer';
@@ -25,16 +26,12 @@ export function Screen({ header, children, status, buttons, sheet }: Props) {
     paddingTop: top,
     paddingLeft: left,
     paddingRight: right,
-    marginBottom: buttons ? 0 : bottom,
+    // Drawn edge to edge, Android no longer resizes for the keyboard either.
+    paddingBottom: useKeyboardHeight() || (buttons ? 0 : bottom),
   };
   return (
     <View style={styles.screen}>
-      {/* Drawn edge to edge, Android no longer resizes for the keyboard either. */}
-      <KeyboardAvoidingView
-        behavior="padding"
-        aria-hidden={Boolean(sheet)}
-        style={[styles.fill, clearance]}
-      >
+      <View aria-hidden={Boolean(sheet)} style={[styles.fill, clearance]}>
         <View style={styles.header}>
           <IsPinnedContext value>{header}</IsPinnedContext>
         </View>
@@ -43,7 +40,7 @@ export function Screen({ header, children, status, buttons, sheet }: Props) {
           {!sheet && <Toasts />}
         </View>
         {buttons ? <Footer status={status}>{buttons}</Footer> : null}
-      </KeyboardAvoidingView>
+      </View>
       <SheetSlot>{sheet}</SheetSlot>
     </View>
   );

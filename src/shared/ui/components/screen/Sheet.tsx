@@ -15,6 +15,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { KeepInViewContext, useFieldInView } from '../../hooks/useFieldInView';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { COLUMN, themedStyles } from '../../theme';
@@ -70,7 +71,7 @@ export function Sheet({
   });
 
   useAnnouncement(title);
-  useAndroidBack(close);
+  useBackFirst(close);
   useEffect(() => {
     Keyboard.dismiss();
     if (isClosing) {
@@ -81,7 +82,7 @@ export function Sheet({
   return (
     <View
       role="dialog"
-      aria-modal
+      aria-modal={!isClosing}
       aria-hidden={isClosing}
       aria-label={title}
       onAccessibilityEscape={close}
@@ -138,12 +139,12 @@ export function Sheet({
               </InputContext>
             </View>
           </BottomSheetScrollView>
-          {!isClosing && <Toasts />}
         </View>
         <Footer status={status} onLayout={measure('footer')}>
           {buttons}
         </Footer>
       </BottomSheet>
+      {!isClosing && <Toasts top={top} />}
     </View>
   );
 }
@@ -163,7 +164,14 @@ function useSummedHeight() {
   ] as const;
 }
 
-function useAndroidBack(onBack: () => void) {
+/** Android's back closes the sheet, and iOS's back swipe waits until it has. */
+function useBackFirst(onBack: () => void) {
+  const navigation = useAppNavigation();
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation]);
+
   useEffect(() => {
     if (Platform.OS === 'android') {
       const subscription = BackHandler.addEventListener(

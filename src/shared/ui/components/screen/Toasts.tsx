@@ -14,10 +14,11 @@ import { Text } from '../Text';
 import { Touch } from '../Touch';
 
 /**
- * Drawn by the screen or sheet in view, at the foot of its content, so that a
- * toast is never behind the keyboard or on top of the main button.
+ * Drawn by the screen in view at the foot of its content, so that a toast is
+ * never behind the keyboard or on the main button. A sheet has its fields there,
+ * and gives a `top` instead.
  */
-export function Toasts() {
+export function Toasts({ top }: { top?: number }) {
   const styles = useStyles();
   const toasts = useContext(ToastsContext);
   const isInView = useContext(IsInViewContext);
@@ -25,7 +26,7 @@ export function Toasts() {
     return null;
   }
   return (
-    <View style={styles.stack}>
+    <View style={[styles.stack, top === undefined ? styles.atFoot : { top }]}>
       {toasts.map(toast => (
         <ToastBar key={toast.key} toast={toast} />
       ))}
@@ -71,10 +72,11 @@ const useStyles = themedStyles(palette => ({
   stack: {
     ...COLUMN,
     position: 'absolute',
-    bottom: 8,
+    marginVertical: 8,
     gap: 6,
     pointerEvents: 'box-none',
   },
+  atFoot: { bottom: 0 },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

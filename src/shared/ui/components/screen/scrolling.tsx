@@ -15,6 +15,7 @@ export function ScreenScroll({ children }: { children: ReactNode }) {
     <ScrollView
       {...scrollProps}
       scrollEventThrottle={16}
+      keyboardDismissMode="interactive"
       contentContainerStyle={styles.filling}
     >
       <View
