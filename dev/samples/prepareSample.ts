@@ -4,7 +4,8 @@ import type {
   Vault,
 } from '../../src/shared/application/ports/Vault';
 import { type LocalDate, toLocalDate } from '../../src/shared/domain/dates';
-import { seedLedger } from './ledger';
+import { inventCrew, seedLedger } from './ledger';
+import { seededRandom } from './random';
 import { seedSite } from './site';
 
 interface Sample {
@@ -18,8 +19,19 @@ interface Sample {
 
 export function findSample(params: URLSearchParams): Sample | undefined {
   const name = params.get('sample');
+  const seed = Number(params.get('seed')) || 1;
+  if (name === 'wide') {
+    const { crew, resources } = inventCrew(
+      seededRandom(seed),
+      { name: 'Two hundred lines' },
+      200,
+    );
+    return {
+      name: `${name}-${seed}`,
+      fill: store => store.saveCrew(crew, resources),
+    };
+  }
   if (name === 'usual' || name === 'large') {
-    const seed = Number(params.get('seed')) || 1;
     return {
       name: `${name}-${seed}`,
       fill: (store, today, onProgress) =>
