@@ -26,6 +26,14 @@ async function visitTheDailyLoop(phone: Phone, look) {
   await look('discard-question', 'Discard changes?');
   await phone.tap('Discard', "Enter today's results");
   await look('walk-empty', 'To break even');
+  await phone.type('Production', '79');
+  // Without its settings, the sample has never been backed up.
+  await phone.page.evaluate(() =>
+    localStorage.removeItem('levelpeg-sample-site:settings'),
+  );
+  await phone.open('/?sample=site');
+  await look('crews-notices', 'Unsaved result');
+  await phone.tap('Dismiss', "Enter today's results");
   for (const [index, production] of ['790', '52'].entries()) {
     await phone.sees(new RegExp(`crew ${index + 1} of 6`));
     await phone.type('Production', production);

@@ -5,6 +5,7 @@ import {
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import Settings from 'lucide-react-native/icons/settings';
+import { useEffect } from 'react';
 import { Platform, View } from 'react-native';
 import { CrewsScreen } from '../../features/crews';
 import { ReportsScreen } from '../../features/reports';
@@ -24,12 +25,23 @@ const TABS = [
 // VoiceOver knows tabs only as the children of a tab bar.
 const TAB_LIST = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
+const PRELOAD_AFTER_MS = 400;
+
 const Tab =
   createBottomTabNavigator<Record<(typeof TABS)[number]['name'], undefined>>();
 
 /** The library's own bar has a fixed height, which clips large text. */
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
+  // Building Reports after the start, while the user reads Crews, shortens its first tap.
+  useEffect(() => {
+    const timer = setTimeout(
+      () => navigation.preload('Reports'),
+      PRELOAD_AFTER_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [navigation]);
+
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View accessibilityRole={TAB_LIST} style={styles.tabs}>

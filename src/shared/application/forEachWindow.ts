@@ -2,11 +2,11 @@ import type { DateRange } from '../domain/dates';
 import { addTotals, type DateSum } from '../domain/totals';
 import type { DayFilter, Store } from './ports/Store';
 import type { ProgressListener } from './ports/Vault';
-import { yieldToScreen } from './yieldToScreen';
 
 /**
  * Visits the filter's days oldest first, in runs of whole dates that hold about
- * `size` days, so that memory stays flat and the screen stays alive.
+ * `size` days, so that memory stays flat. SQL runs on a thread of its own, so
+ * the screen gets its turn at each read.
  */
 export async function forEachWindow(
   store: Pick<Store, 'sumByDate'>,
@@ -21,7 +21,6 @@ export async function forEachWindow(
   const { dayCount } = addTotals(sums);
   let done = 0;
   for (const { count, ...range } of splitIntoWindows(sums, size)) {
-    await yieldToScreen();
     await visit({ ...filter, ...range });
     done += count;
     onProgress(done / dayCount);

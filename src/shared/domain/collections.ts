@@ -30,3 +30,16 @@ export function changedFields<T extends object>(now: T, before: T): Partial<T> {
   }
   return changed;
 }
+
+/** The same function, working each text out only once. */
+export function remembering<T>(work: (text: string) => T): (text: string) => T {
+  const known = new Map<string, T>();
+  return text => {
+    let result = known.get(text);
+    if (result === undefined) {
+      result = work(text);
+      known.set(text, result);
+    }
+    return result;
+  };
+}

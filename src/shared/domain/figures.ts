@@ -1,4 +1,3 @@
-import Big from 'big.js';
 import type { Decimal } from './exact';
 import { format } from './format';
 import { MAX_AMOUNT } from './limits';
@@ -32,7 +31,7 @@ export const FIGURES = {
 
 export type FigureKind = keyof typeof FIGURES;
 
-export const FIGURE_CEILING = 1_000_000_000;
+const FIGURE_CEILING = 1_000_000_000;
 
 export const AMOUNT_TOO_LARGE: Problem = {
   message: `This makes an amount above ${format.money(MAX_AMOUNT, '')}, the largest Levelpeg keeps`,
@@ -50,17 +49,21 @@ export function findBrokenRule(
     most,
     below = FIGURE_CEILING,
   }: FigureRule = FIGURES[kind];
-  const figure = Big(value);
-  if (least === undefined && figure.eq(0)) {
+  const [digits, fraction = ''] = value.split('.');
+  // Every bound is a whole number, so the whole part decides, and exactly.
+  const whole = Number(digits);
+  if (least === undefined && value === '0') {
     return 'Must be more than 0';
   }
-  if (most !== undefined && (figure.gt(most) || figure.lt(least ?? 0))) {
+  if (
+    most !== undefined &&
+    (whole < (least ?? 0) || whole + (fraction ? 1 : 0) > most)
+  ) {
     return `Must be from ${least} to ${most}`;
   }
-  if (figure.gte(below)) {
+  if (whole >= below) {
     return `Must be less than ${format.figure(String(below))}`;
   }
-  const [, fraction = ''] = value.split('.');
   return fraction.length > decimals ? `Use at most ${decimals} decimals` : null;
 }
 

@@ -60,7 +60,7 @@ const dark: Palette = {
   lossTint: '#3B1D28',
   attention: '#FBBF24',
   attentionTint: '#372C1A',
-  secondaryTint: '#334155',
+  secondaryTint: '#283548',
   toast: '#F1F5F9',
   onToast: '#0F172A',
   toastLink: '#1D4ED8',

@@ -6,6 +6,7 @@ import {
   AccessibilityInfo,
   AppRegistry,
   BackHandler,
+  DeviceEventEmitter,
   Linking,
   Platform,
 } from 'react-native';
@@ -115,4 +116,25 @@ test("Android's back closes a sheet before it leaves the screen", async () => {
   await settle();
   expect(screen.queryByLabelText('Description')).toBeNull();
   expect(button('Enter shift result')).toBeOnTheScreen();
+});
+
+test('a tall keyboard shrinks the live figure to a line, and its key says that it saves', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  await startOnKerbNorth();
+  await tap('Enter shift result');
+  await fill({ Production: '50' });
+  expect(screen.getByLabelText('Production')).toHaveProp(
+    'inputAccessoryViewButtonLabel',
+    'Save',
+  );
+
+  act(() =>
+    DeviceEventEmitter.emit('keyboardWillShow', {
+      endCoordinates: { screenY: 200 },
+    }),
+  );
+  expect(screen.queryByText('Revenue')).toBeNull();
+  await sees('−$900.00');
+  act(() => DeviceEventEmitter.emit('keyboardWillHide', {}));
+  await sees('Revenue');
 });

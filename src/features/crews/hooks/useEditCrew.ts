@@ -5,7 +5,7 @@ import type { Crew, CrewPlan } from '../../../shared/domain/crew';
 import { useAction } from '../../../shared/ui/hooks/useAction';
 import { useAppNavigation } from '../../../shared/ui/hooks/useAppNavigation';
 import { type Question, useConfirm } from '../../../shared/ui/hooks/useConfirm';
-import { type Query, useQuery } from '../../../shared/ui/hooks/useQuery';
+import { type Query, useStartingData } from '../../../shared/ui/hooks/useQuery';
 import { useStore } from '../../../shared/ui/hooks/useSession';
 import { useToast } from '../../../shared/ui/hooks/useToast';
 import { updateCrew } from '../application/saveCrews';
@@ -41,7 +41,7 @@ async function loadEditableCrew(
 }
 
 export function useEditableCrew(crewId: string): Query<EditableCrew | null> {
-  return useQuery(
+  return useStartingData(
     useCallback((store: Store) => loadEditableCrew(store, crewId), [crewId]),
   );
 }

@@ -4,7 +4,7 @@ import type { Store } from '../../../shared/application/ports/Store';
 import type { Crew } from '../../../shared/domain/crew';
 import { format } from '../../../shared/domain/format';
 import { placeholderLine } from '../../../shared/domain/line';
-import { type Query, useQuery } from '../../../shared/ui/hooks/useQuery';
+import { type Query, useStartingData } from '../../../shared/ui/hooks/useQuery';
 import { useStore } from '../../../shared/ui/hooks/useSession';
 import type { Routes } from '../../../shared/ui/routes';
 import { createCrew, type StartingLine } from '../application/saveCrews';
@@ -59,7 +59,7 @@ async function loadTemplate(
 export function useCrewTemplate(
   source: Routes['NewCrew'],
 ): Query<CrewTemplate | null> {
-  return useQuery(
+  return useStartingData(
     useCallback((store: Store) => loadTemplate(store, source), [source]),
   );
 }

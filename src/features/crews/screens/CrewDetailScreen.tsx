@@ -88,7 +88,7 @@ function CrewDetail({
     >
       <ScreenList
         data={resources}
-        initialNumToRender={6}
+        initialNumToRender={4}
         renderItem={({ item, index }) => (
           <View style={styles.line}>
             {item.category !== resources[index - 1]?.category && (

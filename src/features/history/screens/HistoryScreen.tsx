@@ -25,7 +25,7 @@ export function HistoryScreen({ route }: ScreenProps<'History'>) {
       ) : (
         <ScreenList
           data={vm.weeks}
-          initialNumToRender={2}
+          initialNumToRender={1}
           maxToRenderPerBatch={2}
           keyExtractor={week => week.from}
           renderItem={({ item }) => <WeekOfDays week={item} />}

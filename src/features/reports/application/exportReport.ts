@@ -44,7 +44,7 @@ export function exportCostLines(job: ExportJob): Promise<void> {
   return exportFile(job, {
     prefix: 'crew-cost-lines',
     columns: COST_LINE_COLUMNS,
-    daysPerWindow: 48,
+    daysPerWindow: 36,
     readRows: async (store, part, arrange) =>
       arrange(await store.readDays(part)).flatMap(toCostLines),
   });

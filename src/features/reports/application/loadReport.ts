@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import type { Store } from '../../../shared/application/ports/Store';
-import type { DateRange, LocalDate } from '../../../shared/domain/dates';
+import type { DateRange } from '../../../shared/domain/dates';
 import { type Cents, sumCents } from '../../../shared/domain/exact';
 import { CATEGORIES, type Category } from '../../../shared/domain/line';
 import {
@@ -12,7 +12,6 @@ import {
   type Totals,
 } from '../../../shared/domain/totals';
 import { toBars } from '../domain/bars';
-import { checkedDates, findMissingResults } from '../domain/missingResults';
 import { type Calendar, type Preset, rangeOf } from '../domain/ranges';
 import type { ReportFilter } from './exportReport';
 
@@ -22,12 +21,6 @@ export interface ReportChoice {
   crewIds?: string[];
   /** Used if the range holds it. */
   currency: string;
-}
-
-export interface MissingResult {
-  crewId: string;
-  crewName: string;
-  date: LocalDate;
 }
 
 export interface Report {
@@ -41,7 +34,6 @@ export interface Report {
   costs: { category: Category; amount: Cents }[];
   /** Most hours first. */
   lostTime: LostTimeSum[];
-  missing: MissingResult[];
 }
 
 export async function loadReport(
@@ -51,7 +43,11 @@ export async function loadReport(
 ): Promise<Report> {
   const range =
     typeof choice.range === 'string'
-      ? rangeOf(choice.range, calendar, await store.getDateSpan())
+      ? rangeOf(
+          choice.range,
+          calendar,
+          choice.range === 'All time' ? await store.getDateSpan() : null,
+        )
       : choice.range;
   const { crewIds } = choice;
   const sums = await store.sumByCrew({ ...range, crewIds });
@@ -64,10 +60,9 @@ export async function loadReport(
     .sort((a, b) => Number(profitOf(a) - profitOf(b)));
 
   const filter = { ...range, crewIds, currency };
-  const [byDate, lostTime, missing] = await Promise.all([
+  const [byDate, lostTime] = await Promise.all([
     store.sumByDate(filter),
     store.sumLostTime(filter),
-    loadMissing(store, filter, calendar.today),
   ]);
   return {
     filter,
@@ -80,28 +75,5 @@ export async function loadReport(
       amount: sumCents(crews.map(crew => crew[`${category}Cost`])),
     })),
     lostTime: lostTime.sort((a, b) => Big(b.hours).cmp(a.hours)),
-    missing,
   };
-}
-
-/** "Most crews" means the whole site's, whichever crews the report shows. */
-async function loadMissing(
-  store: Store,
-  { crewIds, ...range }: ReportFilter,
-  today: LocalDate,
-): Promise<MissingResult[]> {
-  const [days, firstDays] = await Promise.all([
-    store.listDays(checkedDates(range, today)),
-    store.listEndDays('first'),
-  ]);
-  const missing = findMissingResults(days, firstDays).filter(
-    ({ crewId }) => crewIds?.includes(crewId) ?? true,
-  );
-  const crews = await store.listCrews({
-    ids: missing.map(({ crewId }) => crewId),
-  });
-  return missing.map(gap => ({
-    ...gap,
-    crewName: crews.find(crew => crew.id === gap.crewId)?.name ?? '',
-  }));
 }

@@ -1,5 +1,5 @@
-import { useMemo } from 'react';
-import type { DayQuery } from '../../../shared/application/ports/Store';
+import { useCallback, useMemo } from 'react';
+import type { DayQuery, Store } from '../../../shared/application/ports/Store';
 import { formatDay } from '../../../shared/domain/dates';
 import { Badge, IncompleteBadge } from '../../../shared/ui/components/Badge';
 import { Button } from '../../../shared/ui/components/Button';
@@ -8,7 +8,9 @@ import { Section } from '../../../shared/ui/components/Section';
 import { Text } from '../../../shared/ui/components/Text';
 import { useAppNavigation } from '../../../shared/ui/hooks/useAppNavigation';
 import { usePagedDays } from '../../../shared/ui/hooks/usePagedDays';
+import { useQuery } from '../../../shared/ui/hooks/useQuery';
 import { useToday } from '../../../shared/ui/hooks/useToday';
+import { loadMissing } from '../application/loadMissing';
 import type { Report } from '../application/loadReport';
 import { useFirstFew } from '../hooks/useFirstFew';
 
@@ -41,7 +43,14 @@ export function Gaps(report: Report) {
   const { navigate } = useAppNavigation();
   const today = useToday();
   const incomplete = useReportDays(report, 'incomplete', FIRST_GAPS);
-  const missing = useFirstFew(report.missing, FIRST_GAPS);
+  const { filter } = report;
+  const { data = [] } = useQuery(
+    useCallback(
+      (store: Store) => loadMissing(store, filter, today),
+      [filter, today],
+    ),
+  );
+  const missing = useFirstFew(data, FIRST_GAPS);
 
   return incomplete.days.length + missing.shown.length === 0 ? null : (
     <Section title="Gaps">

@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { remembering } from '../../../shared/domain/collections';
 import type { CsvFormat } from '../../../shared/domain/settings';
 
 /** Without it Excel reads the file in a legacy encoding, and garbles m³. */
@@ -22,29 +23,34 @@ export function csvWriter<Row>(
   columns: Column<Row>[],
   csvFormat: CsvFormat,
 ): CsvWriter<Row> {
-  const isSemicolon = csvFormat === 'semicolon';
-  const encoders = {
-    code: (value: string) => value,
-    // Papa's own guard would also turn a loss into text.
-    text: (value: string) =>
-      STARTS_A_FORMULA.test(value) ? `'${value}` : value,
-    number: (value: string) => (isSemicolon ? value.replace('.', ',') : value),
-  };
-  const unparse = (cells: string[][]) =>
-    cells.length === 0
-      ? ''
-      : Papa.unparse(cells, {
-          delimiter: isSemicolon ? ';' : ',',
-          newline: LINE_END,
-        }) + LINE_END;
+  const delimiter = csvFormat === 'semicolon' ? ';' : ',';
+  // Papa's own guard against formulas misses text of several lines.
+  const quote = (text: string) =>
+    Papa.unparse([[STARTS_A_FORMULA.test(text) ? `'${text}` : text]], {
+      delimiter,
+    });
+
+  function write(rows: Row[]) {
+    const encoders = {
+      code: (value: string) => value,
+      text: remembering(quote),
+      number: (value: string) =>
+        delimiter === ';' ? value.replace('.', ',') : value,
+    };
+    const cells = columns.map(({ kind, cellOf }) => {
+      const encode = encoders[kind];
+      return (row: Row) => encode(cellOf(row) ?? '');
+    });
+    return rows
+      .map(row => cells.map(cell => cell(row)).join(delimiter) + LINE_END)
+      .join('');
+  }
 
   return {
-    header: BYTE_ORDER_MARK + unparse([columns.map(column => column.name)]),
-    write: rows =>
-      unparse(
-        rows.map(row =>
-          columns.map(({ kind, cellOf }) => encoders[kind](cellOf(row) ?? '')),
-        ),
-      ),
+    header:
+      BYTE_ORDER_MARK +
+      columns.map(column => column.name).join(delimiter) +
+      LINE_END,
+    write,
   };
 }

@@ -1,10 +1,10 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo } from 'react';
 import { loadPlan } from '../../../shared/application/loadPlans';
 import type { Store } from '../../../shared/application/ports/Store';
 import { recostDay } from '../../../shared/domain/costing';
 import type { CrewPlan } from '../../../shared/domain/crew';
 import type { DayLine, ShiftDay } from '../../../shared/domain/day';
-import { type Query, useQuery } from '../../../shared/ui/hooks/useQuery';
+import { type Query, useStartingData } from '../../../shared/ui/hooks/useQuery';
 import { type Drafts, loadDrafts } from '../application/drafts';
 import { planOfDay } from '../domain/dayPlan';
 import {
@@ -38,14 +38,16 @@ async function loadCorrection(
 }
 
 export function useCorrection(dayId: string): Query<Correction | null> {
-  return useQuery(
+  return useStartingData(
     useCallback((store: Store) => loadCorrection(store, dayId), [dayId]),
   );
 }
 
-export function useEditDay(correction: Correction): EditDayViewModel {
-  // The form is a correction of the day as it was opened, whatever is saved meanwhile.
-  const [{ day, drafts, resources }] = useState(correction);
+export function useEditDay({
+  day,
+  drafts,
+  resources,
+}: Correction): EditDayViewModel {
   const plan = useMemo(() => planOfDay(day), [day]);
   const model = useDayForm({ plan, date: day.date, drafts, corrects: day });
   const { changedLines } = model.values;

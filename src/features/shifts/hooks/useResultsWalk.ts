@@ -7,7 +7,7 @@ import {
   DISCARD_CHANGES,
   useConfirm,
 } from '../../../shared/ui/hooks/useConfirm';
-import { type Query, useQuery } from '../../../shared/ui/hooks/useQuery';
+import { type Query, useStartingData } from '../../../shared/ui/hooks/useQuery';
 import { useStore } from '../../../shared/ui/hooks/useSession';
 import { useToday } from '../../../shared/ui/hooks/useToday';
 import { type Drafts, loadDrafts } from '../application/drafts';
@@ -46,7 +46,7 @@ async function loadWalk(store: Store, date: LocalDate): Promise<Walk> {
 
 export function useTodaysWalk(): Query<Walk> {
   const today = useToday();
-  return useQuery(
+  return useStartingData(
     useCallback((store: Store) => loadWalk(store, today), [today]),
   );
 }

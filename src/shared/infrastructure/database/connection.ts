@@ -38,7 +38,7 @@ export function connect(driver: SqlDriver): Connection {
   };
 }
 
-export async function inTransaction(
+async function inTransaction(
   execute: Execute,
   work: () => Promise<void>,
 ): Promise<void> {

@@ -2,6 +2,7 @@ import { and, desc, eq, max, min, or } from 'drizzle-orm/sql';
 import type { SQLiteSelect } from 'drizzle-orm/sqlite-core';
 import { getTableColumns } from 'drizzle-orm/utils';
 import type { DayQuery, Store } from '../../application/ports/Store';
+import { remembering } from '../../domain/collections';
 import type { ShiftDay } from '../../domain/day';
 import type { Connection } from './connection';
 import { matchingDays } from './dayConditions';
@@ -79,9 +80,11 @@ export function dayQueries({ db, write }: Connection) {
         .from(days)
         .leftJoin(daySnapshots, eq(daySnapshots.dayId, days.id));
       const rows = await newestFirst(whole.$dynamic(), query);
+      // A crew's usual days all have the very same snapshot.
+      const read = remembering(readSnapshot);
       return rows.map(row => ({
         ...row,
-        snapshot: readSnapshot(row.snapshot),
+        snapshot: read(row.snapshot ?? ''),
       }));
     },
 

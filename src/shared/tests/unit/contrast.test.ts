@@ -13,6 +13,7 @@ const PAIRS = [
   ['profit', 'attentionTint'],
   ['loss', 'attentionTint'],
   ['link', 'attentionTint'],
+  ['link', 'secondaryTint'],
   ['text', 'muted'],
   ['onPrimary', 'danger'],
   ['onPrimarySoft', 'primary'],

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useStableCallback } from '../hooks/useStableCallback';
 import { type Colour, RADIUS, themedStyles, TOUCH_TARGET } from '../theme';
 import { type Glyph, Icon } from './Icon';
 import { Text } from './Text';
@@ -41,13 +42,15 @@ export function Button({
     }
   }, [isResting]);
 
+  const press = useStableCallback(() => {
+    setIsResting(ignoresDoubleTap);
+    onPress();
+  });
+
   const ink = isDisabled ? 'secondary' : INK[kind];
   return (
     <Touch
-      onPress={() => {
-        setIsResting(ignoresDoubleTap);
-        onPress();
-      }}
+      onPress={press}
       disabled={isDisabled || isResting}
       style={[
         styles.button,

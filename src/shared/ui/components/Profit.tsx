@@ -4,7 +4,7 @@ import { format } from '../../domain/format';
 import { profitOf, type Totals } from '../../domain/totals';
 import type { Colour } from '../theme';
 import { IncompleteBadge } from './Badge';
-import { Inline, Split } from './layout';
+import { Inline } from './layout';
 import { HeroText, Text, type Variant } from './Text';
 
 function colourOf(profit: Cents): Colour {
@@ -71,20 +71,6 @@ export function ProfitSummary({
   currency,
   isIncomplete,
 }: SummaryProps) {
-  const part = (name: string, amount: Cents | undefined) => (
-    <Split
-      isStartWhole
-      end={
-        <Text variant="label">
-          {amount === undefined ? '–' : format.money(amount, currency)}
-        </Text>
-      }
-    >
-      <Text variant="small" colour="secondary">
-        {name}
-      </Text>
-    </Split>
-  );
   return (
     <Inline style={styles.summary}>
       <View style={styles.profit}>
@@ -99,9 +85,30 @@ export function ProfitSummary({
         </HeroText>
       </View>
       <View style={styles.parts}>
-        {part('Revenue', amounts?.revenue)}
-        {part('Cost', amounts?.totalCost)}
+        <Part name="Revenue" amount={amounts?.revenue} currency={currency} />
+        <Part name="Cost" amount={amounts?.totalCost} currency={currency} />
       </View>
+    </Inline>
+  );
+}
+
+function Part({
+  name,
+  amount,
+  currency,
+}: {
+  name: string;
+  amount: Cents | undefined;
+  currency: string;
+}) {
+  return (
+    <Inline style={styles.part}>
+      <Text variant="small" colour="secondary">
+        {name}
+      </Text>
+      <Text variant="label">
+        {amount === undefined ? '–' : format.money(amount, currency)}
+      </Text>
     </Inline>
   );
 }
@@ -109,5 +116,6 @@ export function ProfitSummary({
 const styles = StyleSheet.create({
   summary: { columnGap: 10 },
   profit: { flexGrow: 1000, maxWidth: '100%' },
+  part: { justifyContent: 'space-between' },
   parts: { flexGrow: 1, minWidth: 128, maxWidth: '100%', gap: 4 },
 });

@@ -19,7 +19,7 @@ export interface Query<T> {
  * until it is shown, so that it never slows the one in use. `load` must keep
  * its identity until the question changes.
  */
-export function useQuery<T>(load: Load<T>): Query<T> {
+export function useQuery<T>(load: Load<T>, { isLive = true } = {}): Query<T> {
   const session = useSession();
   const [answer, setAnswer] = useState<{
     load?: Load<T>;
@@ -42,14 +42,13 @@ export function useQuery<T>(load: Load<T>): Query<T> {
 
   useFocusEffect(
     useCallback(() => {
-      if (
-        asked.current?.load !== load ||
-        asked.current.revision !== session.getRevision()
-      ) {
+      const isStale =
+        isLive && asked.current?.revision !== session.getRevision();
+      if (asked.current?.load !== load || isStale) {
         void ask();
       }
-      return session.subscribe(ask);
-    }, [ask, load, session]),
+      return isLive ? session.subscribe(ask) : undefined;
+    }, [ask, isLive, load, session]),
   );
 
   return {
@@ -58,4 +57,9 @@ export function useQuery<T>(load: Load<T>): Query<T> {
     error: answer.error,
     retry: ask,
   };
+}
+
+/** Loads what a form starts from, which later writes must not change under it. */
+export function useStartingData<T>(load: Load<T>): Query<T> {
+  return useQuery(load, { isLive: false });
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { themedStyles, TOUCH_TARGET } from '../../theme';
 import { type Glyph, Icon } from '../Icon';
 import { Text } from '../Text';
@@ -14,13 +15,14 @@ interface ChipProps {
 }
 
 export function Chip({ label, onPress, isChosen, icon }: ChipProps) {
+  const isNarrow = useWindowDimensions().width < 380;
   const styles = useStyles();
   return (
     <Touch
       role={isChosen === undefined ? 'button' : 'radio'}
       aria-checked={isChosen}
       onPress={onPress}
-      style={[styles.chip, isChosen && styles.chosen]}
+      style={[styles.chip, isNarrow && styles.tight, isChosen && styles.chosen]}
     >
       <Text variant="chip" colour={isChosen ? 'onPrimary' : 'text'}>
         {label}
@@ -46,19 +48,20 @@ interface ChoiceProps<T> {
 export function Choice<T extends string | number>({
   label,
   options,
-  labelOf = option => String(option),
+  labelOf,
   value,
   onChange,
 }: ChoiceProps<T>) {
+  const choose = useStableCallback(onChange);
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.row}>
       {options.map(option => (
         <Chip
           key={option}
-          label={labelOf(option)}
+          label={labelOf?.(option) ?? String(option)}
           isChosen={option === value}
-          onPress={() => onChange(option)}
+          onPress={() => choose(option)}
         />
       ))}
     </View>
@@ -72,11 +75,12 @@ const useStyles = themedStyles(palette => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: 10.5,
+    paddingHorizontal: 13,
     paddingVertical: 6,
     borderRadius: TOUCH_TARGET / 2,
     backgroundColor: palette.muted,
   },
+  tight: { paddingHorizontal: 10 },
   chosen: { backgroundColor: palette.primary },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 }));

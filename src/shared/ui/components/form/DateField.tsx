@@ -2,6 +2,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import { View } from 'react-native';
 import { formatDate, formatDay, type LocalDate } from '../../../domain/dates';
 import type { Problem } from '../../../domain/reading';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { useToday } from '../../hooks/useToday';
 import { useServices } from '../../services';
 import { Icon } from '../Icon';
@@ -26,6 +27,9 @@ export function DateField({
   const styles = useFieldStyles();
   const today = useToday();
   const { DatePicker } = useServices();
+  const pick = useStableCallback(
+    (date: LocalDate) => date !== value && onChange(date),
+  );
   return (
     <FieldFrame label={label} message={problem?.message}>
       <DatePicker
@@ -33,7 +37,7 @@ export function DateField({
         spoken={formatDate(value, 'EEEE d MMMM yyyy')}
         value={value}
         latest={allowsFuture ? undefined : today}
-        onChange={date => date !== value && onChange(date)}
+        onChange={pick}
       >
         <View style={[styles.box, problem && styles.invalid]}>
           <Text style={styles.value}>{formatDay(value, today)}</Text>

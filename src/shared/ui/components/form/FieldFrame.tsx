@@ -84,5 +84,6 @@ export const useFieldStyles = themedStyles(palette => ({
     borderColor: palette.link,
   },
   invalid: { borderColor: palette.loss },
-  value: { flex: 1 },
+  // A date needs the gap before its icon to stay on one line on a small phone.
+  value: { flex: 1, marginRight: -8 },
 }));

@@ -2,9 +2,5 @@ export { Checkbox } from './Checkbox';
 export { Chip, ChipRow, Choice } from './Chips';
 export { DateField } from './DateField';
 export { FieldFrame, FieldPair } from './FieldFrame';
-export {
-  type FieldHandle,
-  FigureField,
-  NoteField,
-  TextField,
-} from './TextField';
+export type { FieldHandle } from './InputField';
+export { FigureField, NoteField, TextField } from './TextField';

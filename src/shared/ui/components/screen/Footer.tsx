@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type LayoutChangeEvent, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { COLUMN, themedStyles } from '../../theme';
@@ -9,16 +9,15 @@ interface Props {
   /** Stays in view just above the buttons. */
   status?: ReactNode;
   children: ReactNode;
-  onLayout?(event: LayoutChangeEvent): void;
 }
 
 /** The main buttons, in reach of a thumb and clear of the home bar. */
-export function Footer({ status, children, onLayout }: Props) {
+export function Footer({ status, children }: Props) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const clearance = { paddingBottom: useKeyboardHeight() > 0 ? 0 : bottom };
   return (
-    <View onLayout={onLayout} style={[styles.footer, clearance]}>
+    <View style={[styles.footer, clearance]}>
       <View style={styles.column}>
         <IsPinnedContext value>
           {status}

@@ -4,38 +4,54 @@ import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { IconButton } from '../Button';
 import { Split } from '../layout';
-import { Text } from '../Text';
+import { Text, type Variant } from '../Text';
 
 interface Props {
   title: string;
   subtitle?: string;
+  /** The subtitle says whose figure is being typed, and must not be missed. */
+  isSubtitleKey?: boolean;
   action?: ReactNode;
 }
 
-/** The top of a screen that was pushed onto another. */
-export function Header({
+interface TitlesProps extends Omit<Props, 'action'> {
+  variant?: Variant;
+}
+
+export function Titles({
   title,
   subtitle,
-  action,
   isSubtitleKey = false,
-}: Props & { isSubtitleKey?: boolean }) {
+  variant,
+}: TitlesProps) {
+  return (
+    <>
+      <Text
+        role="heading"
+        variant={variant ?? (title.length > 30 ? 'strong' : 'title')}
+      >
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text
+          variant={isSubtitleKey ? 'label' : 'small'}
+          colour={isSubtitleKey ? 'text' : 'secondary'}
+        >
+          {subtitle}
+        </Text>
+      ) : null}
+    </>
+  );
+}
+
+/** The top of a screen that was pushed onto another. */
+export function Header({ action, ...titles }: Props) {
   const navigation = useAppNavigation();
   return (
     <View style={styles.header}>
       <IconButton label="Back" icon={ChevronLeft} onPress={navigation.goBack} />
       <View style={styles.titles}>
-        <Text role="heading" variant={title.length > 30 ? 'strong' : 'title'}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text
-            {...(isSubtitleKey
-              ? { variant: 'label' }
-              : { variant: 'small', colour: 'secondary' })}
-          >
-            {subtitle}
-          </Text>
-        ) : null}
+        <Titles {...titles} />
       </View>
       {action}
     </View>
@@ -43,17 +59,10 @@ export function Header({
 }
 
 /** The top of a tab. */
-export function PageHeader({ title, subtitle, action }: Props) {
+export function PageHeader({ action, ...titles }: Props) {
   return (
     <Split isStartWhole end={action} style={styles.page}>
-      <Text role="heading" variant="pageTitle">
-        {title}
-      </Text>
-      {subtitle ? (
-        <Text variant="small" colour="secondary">
-          {subtitle}
-        </Text>
-      ) : null}
+      <Titles {...titles} variant="pageTitle" />
     </Split>
   );
 }

@@ -1,4 +1,0 @@
-/** Lets touches and drawing through in the middle of long work. */
-export function yieldToScreen(): Promise<void> {
-  return new Promise(resolve => setTimeout(resolve, 0));
-}
