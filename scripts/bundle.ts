@@ -91,6 +91,8 @@ function bundle(platform: Platform): string[] {
     'bundle',
     '--platform',
     platform,
+    // Metro's cache outlives a change to babel.config.js.
+    '--reset-cache',
     '--dev',
     'false',
     '--entry-file',
