@@ -8,13 +8,14 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useEffect } from 'react';
 import { Platform, View } from 'react-native';
 import { CrewsScreen } from '../../features/crews';
-import { ReportsScreen } from '../../features/reports';
+import { ReportsScreen, useReportAhead } from '../../features/reports';
 import { SettingsScreen } from '../../features/settings';
 import { Icon } from '../../shared/ui/components/Icon';
 import { Text } from '../../shared/ui/components/Text';
 import { Touch } from '../../shared/ui/components/Touch';
 import { COLUMN, themedStyles } from '../../shared/ui/theme';
 import { tabScreenLayout } from './screenLayouts';
+import { AT_REST_MS } from '../../shared/ui/hooks/useReadAhead';
 
 const TABS = [
   { name: 'Crews', icon: HardHat, screen: CrewsScreen },
@@ -25,8 +26,6 @@ const TABS = [
 // VoiceOver knows tabs only as the children of a tab bar.
 const TAB_LIST = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
-const PRELOAD_AFTER_MS = 400;
-
 const Tab =
   createBottomTabNavigator<Record<(typeof TABS)[number]['name'], undefined>>();
 
@@ -35,10 +34,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   // Building Reports after the start, while the user reads Crews, shortens its first tap.
   useEffect(() => {
-    const timer = setTimeout(
-      () => navigation.preload('Reports'),
-      PRELOAD_AFTER_MS,
-    );
+    const timer = setTimeout(() => navigation.preload('Reports'), AT_REST_MS);
     return () => clearTimeout(timer);
   }, [navigation]);
 
@@ -71,6 +67,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 const drawTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 export function Tabs() {
+  useReportAhead();
   return (
     <Tab.Navigator
       tabBar={drawTabBar}

@@ -1,1 +1,2 @@
+export { useReportAhead } from './hooks/useReports';
 export { ReportsScreen } from './screens/ReportsScreen';

@@ -1,11 +1,13 @@
 import { differs } from '../domain/collections';
 import type { Settings } from '../domain/settings';
 import { afterWrites } from './afterWrites';
+import { type Reader, createLookups } from './lookups';
 import type { Store } from './ports/Store';
 
 /** An open store that tells screens when anything was written. */
 export interface Session {
   store: Store;
+  lookup: Reader['lookup'];
   /** Goes up with each write. */
   getRevision(): number;
   getSettings(): Settings;
@@ -14,6 +16,7 @@ export interface Session {
 
 export async function startSession(store: Store): Promise<Session> {
   const listeners = new Set<() => void>();
+  const { lookup, forget } = createLookups(store);
   let revision = 0;
   let settings = await store.getSettings();
 
@@ -24,11 +27,13 @@ export async function startSession(store: Store): Promise<Session> {
       settings = stored;
     }
     revision += 1;
+    forget();
     listeners.forEach(listener => listener());
   }
 
   return {
     store: afterWrites(store, announce),
+    lookup,
     getRevision: () => revision,
     getSettings: () => settings,
     subscribe(listener) {

@@ -1,5 +1,4 @@
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
-import { useCallback } from 'react';
 import { Button } from '../../../shared/ui/components/Button';
 import { Progress } from '../../../shared/ui/components/Meter';
 import { Notice } from '../../../shared/ui/components/Notice';
@@ -13,9 +12,7 @@ import { useBackUp } from '../hooks/useBackUp';
 export function BackupReminder() {
   const store = useStore();
   const today = useToday();
-  const due = useQuery(
-    useCallback(() => isBackupDue(store, today), [store, today]),
-  );
+  const due = useQuery(isBackupDue, today);
   const { start, progress } = useBackUp();
   const dismiss = useAction(() =>
     store.setSettings({ reminderDismissedOn: today }),

@@ -1,7 +1,6 @@
 import { loadPlans } from '../../../shared/application/loadPlans';
 import type { Store } from '../../../shared/application/ports/Store';
 import { groupedBy } from '../../../shared/domain/collections';
-import { costCrew } from '../../../shared/domain/costing';
 import {
   dayOf,
   type LocalDate,
@@ -10,9 +9,9 @@ import {
 } from '../../../shared/domain/dates';
 import type { DaySummary } from '../../../shared/domain/day';
 import { addTotals, type Totals } from '../../../shared/domain/totals';
-import type { CostedCrew } from '../domain/describeTargets';
+import { type CostedPlan, costPlan } from './loadCostedPlan';
 
-export interface CrewToday extends CostedCrew {
+export interface CrewToday extends CostedPlan {
   /** Today's result, or else the latest. */
   lastDay: DaySummary | undefined;
   isEntered: boolean;
@@ -51,11 +50,10 @@ export async function loadToday(
   }
 
   return {
-    crews: plans.map(({ crew, resources }) => {
-      const lastDay = shownDays.get(crew.id);
+    crews: plans.map(plan => {
+      const lastDay = shownDays.get(plan.crew.id);
       return {
-        crew,
-        totals: costCrew(crew, resources),
+        ...costPlan(plan),
         lastDay,
         isEntered: lastDay?.date === today,
       };

@@ -2,7 +2,8 @@ import { Button } from '../../../shared/ui/components/Button';
 import { Notice } from '../../../shared/ui/components/Notice';
 import { useAnnouncement } from '../../../shared/ui/hooks/useAnnouncement';
 import { LineSheet } from '../../lines';
-import type { CostedPlan, SheetJob } from '../hooks/useCrewDetail';
+import type { CostedPlan } from '../application/loadCostedPlan';
+import type { SheetJob } from '../hooks/useCrewDetail';
 import { useResourceSheet } from '../hooks/useResourceSheet';
 
 interface Props {

@@ -1,19 +1,14 @@
 import { useCallback, useState } from 'react';
-import { loadPlan } from '../../../shared/application/loadPlans';
-import type { Store } from '../../../shared/application/ports/Store';
-import { costCrew, type CrewTotals } from '../../../shared/domain/costing';
-import type { CrewPlan, Resource } from '../../../shared/domain/crew';
+import type { Resource } from '../../../shared/domain/crew';
 import { MAX_CREW_LINES } from '../../../shared/domain/limits';
 import { useAttempt } from '../../../shared/ui/hooks/useAction';
 import { type Query, useQuery } from '../../../shared/ui/hooks/useQuery';
 import { useStableCallback } from '../../../shared/ui/hooks/useStableCallback';
 import { useToast } from '../../../shared/ui/hooks/useToast';
+import { useHistoryAhead } from '../../history';
 import { CREW_IS_FULL } from '../application/saveLines';
 import { useRemoveResource } from './useRemoveResource';
-
-export interface CostedPlan extends CrewPlan {
-  totals: CrewTotals;
-}
+import { type CostedPlan, loadCostedPlan } from '../application/loadCostedPlan';
 
 /** The lines that the sheet goes through: none to add one, several to price them. */
 export interface SheetJob {
@@ -31,18 +26,9 @@ export interface CrewDetailViewModel {
   closeSheet(): void;
 }
 
-async function loadCostedPlan(
-  store: Store,
-  crewId: string,
-): Promise<CostedPlan | null> {
-  const plan = await loadPlan(store, crewId);
-  return plan && { ...plan, totals: costCrew(plan.crew, plan.resources) };
-}
-
 export function useCrewDetail(crewId: string): CrewDetailViewModel {
-  const query = useQuery(
-    useCallback((store: Store) => loadCostedPlan(store, crewId), [crewId]),
-  );
+  const query = useQuery(loadCostedPlan, crewId);
+  useHistoryAhead(crewId);
   const [job, setJob] = useState<SheetJob | null>(null);
   const showToast = useToast();
   const attempt = useAttempt();

@@ -1,18 +1,19 @@
-import { useCallback } from 'react';
-import type { Store } from '../../../shared/application/ports/Store';
 import { formatDate } from '../../../shared/domain/dates';
 import { useAction } from '../../../shared/ui/hooks/useAction';
 import { type Query, useQuery } from '../../../shared/ui/hooks/useQuery';
-import { useSettings } from '../../../shared/ui/hooks/useSession';
+import { useSession, useSettings } from '../../../shared/ui/hooks/useSession';
 import { useToast } from '../../../shared/ui/hooks/useToast';
 import { useToday } from '../../../shared/ui/hooks/useToday';
 import { useServices } from '../../../shared/ui/services';
 import { loadToday, type Today } from '../application/loadToday';
 import { writeTargets } from '../domain/describeTargets';
+import { useAppNavigation } from '../../../shared/ui/hooks/useAppNavigation';
+import { loadCostedPlan } from '../application/loadCostedPlan';
 
 export interface CrewsViewModel {
   query: Query<Today>;
   dateLabel: string;
+  openCrew(crewId: string): void;
   shareTargets(): void;
 }
 
@@ -20,13 +21,10 @@ export function useCrewsScreen(): CrewsViewModel {
   const today = useToday();
   const { weekStartsOn } = useSettings();
   const { exporter } = useServices();
+  const { lookup } = useSession();
+  const { navigate } = useAppNavigation();
   const showToast = useToast();
-  const query = useQuery(
-    useCallback(
-      (store: Store) => loadToday(store, today, weekStartsOn),
-      [today, weekStartsOn],
-    ),
-  );
+  const query = useQuery(loadToday, today, weekStartsOn);
 
   const share = useAction(async () => {
     const { text, leftOut } = writeTargets(query.data?.crews ?? [], today);
@@ -45,6 +43,16 @@ export function useCrewsScreen(): CrewsViewModel {
   return {
     query,
     dateLabel: formatDate(today, 'EEEE d MMMM'),
+    openCrew(crewId) {
+      // Its lines were read for its card, so it can open with its figures in place.
+      const plan = lookup(loadToday, today, weekStartsOn)
+        .peek()
+        ?.crews.find(({ crew }) => crew.id === crewId);
+      if (plan) {
+        lookup(loadCostedPlan, crewId).prime(plan);
+      }
+      navigate('CrewDetail', { crewId });
+    },
     shareTargets: share.run,
   };
 }

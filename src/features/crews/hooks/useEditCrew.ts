@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { loadPlan } from '../../../shared/application/loadPlans';
 import type { Store } from '../../../shared/application/ports/Store';
 import type { Crew, CrewPlan } from '../../../shared/domain/crew';
@@ -41,9 +40,7 @@ async function loadEditableCrew(
 }
 
 export function useEditableCrew(crewId: string): Query<EditableCrew | null> {
-  return useStartingData(
-    useCallback((store: Store) => loadEditableCrew(store, crewId), [crewId]),
-  );
+  return useStartingData(loadEditableCrew, crewId);
 }
 
 function removalQuestion(name: string, hasDays: boolean): Question {

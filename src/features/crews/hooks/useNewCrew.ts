@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { loadPlan } from '../../../shared/application/loadPlans';
 import type { Store } from '../../../shared/application/ports/Store';
 import type { Crew } from '../../../shared/domain/crew';
@@ -59,9 +58,7 @@ async function loadTemplate(
 export function useCrewTemplate(
   source: Routes['NewCrew'],
 ): Query<CrewTemplate | null> {
-  return useStartingData(
-    useCallback((store: Store) => loadTemplate(store, source), [source]),
-  );
+  return useStartingData(loadTemplate, source);
 }
 
 export function useNewCrew({

@@ -6,9 +6,10 @@ import { useStore } from '../../../shared/ui/hooks/useSession';
 import { type LineEditor, useLineEditor } from '../../lines';
 import { saveLine } from '../application/saveLines';
 import { describeImpact, type Impact } from '../domain/describeTargets';
-import type { CostedPlan, SheetJob } from './useCrewDetail';
+import type { SheetJob } from './useCrewDetail';
 import { useRateOffer } from './useRateOffer';
 import { useRemoveResource } from './useRemoveResource';
+import type { CostedPlan } from '../application/loadCostedPlan';
 
 export interface ResourceSheetViewModel {
   editor: LineEditor;

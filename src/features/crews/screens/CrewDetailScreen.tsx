@@ -22,10 +22,10 @@ import { ResourceSheet } from '../components/ResourceSheet';
 import { TargetsHero } from '../components/TargetsHero';
 import { describeUnpriced } from '../domain/describeTargets';
 import {
-  type CostedPlan,
   type CrewDetailViewModel,
   useCrewDetail,
 } from '../hooks/useCrewDetail';
+import type { CostedPlan } from '../application/loadCostedPlan';
 
 export function CrewDetailScreen({ route }: ScreenProps<'CrewDetail'>) {
   const vm = useCrewDetail(route.params.crewId);

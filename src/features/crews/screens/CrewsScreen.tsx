@@ -70,10 +70,7 @@ export function CrewsScreen() {
           keyExtractor={item => item.crew.id}
           renderItem={({ item }) => (
             <View style={styles.item}>
-              <CrewCard
-                item={item}
-                onPress={() => navigate('CrewDetail', { crewId: item.crew.id })}
-              />
+              <CrewCard item={item} onPress={() => vm.openCrew(item.crew.id)} />
             </View>
           )}
           ListHeaderComponent={overview || null}

@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
 import type { Store } from '../../../shared/application/ports/Store';
 import { formatDate, formatDay } from '../../../shared/domain/dates';
 import type { Bar, CrewSum } from '../../../shared/domain/totals';
@@ -7,6 +7,8 @@ import { type Query, useQuery } from '../../../shared/ui/hooks/useQuery';
 import { useSettings } from '../../../shared/ui/hooks/useSession';
 import { useToday } from '../../../shared/ui/hooks/useToday';
 import { groupByWeek, type Week } from '../domain/weeks';
+import { loadDayPages } from '../../../shared/application/loadDayPages';
+import { useReadAhead } from '../../../shared/ui/hooks/useReadAhead';
 
 const FIRST_PAGE = 30;
 const CHARTED_DAYS = 14;
@@ -21,21 +23,24 @@ export interface HistoryViewModel {
   loadMore(): void;
 }
 
+const daysOf = (crewId: string) => ({ crewIds: [crewId], limit: FIRST_PAGE });
+
+const loadOverview = (store: Store, crewId: string) =>
+  Promise.all([
+    store.listCrews({ ids: [crewId] }),
+    store.sumByCrew({ crewIds: [crewId] }),
+  ]);
+
+export function useHistoryAhead(crewId: string): void {
+  useReadAhead(loadDayPages, daysOf(crewId), 1);
+  useReadAhead(loadOverview, crewId);
+}
+
 export function useHistory(crewId: string): HistoryViewModel {
   const today = useToday();
   const { weekStartsOn } = useSettings();
-  const filter = useMemo(() => ({ crewIds: [crewId] }), [crewId]);
-  const paged = usePagedDays(filter, FIRST_PAGE);
-  const overview = useQuery(
-    useCallback(
-      (store: Store) =>
-        Promise.all([
-          store.listCrews({ ids: filter.crewIds }),
-          store.sumByCrew(filter),
-        ]),
-      [filter],
-    ),
-  );
+  const paged = usePagedDays(daysOf(crewId));
+  const overview = useQuery(loadOverview, crewId);
   const [[crew] = [], [toDate] = []] = overview.data ?? [];
   const days = paged.data?.days;
 

@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import type { Store } from '../../../shared/application/ports/Store';
 import { recostDay } from '../../../shared/domain/costing';
 import { formatDay } from '../../../shared/domain/dates';
@@ -42,9 +41,7 @@ async function openDay(store: Store, id: string): Promise<OpenedDay | null> {
 }
 
 export function useOpenedDay(dayId: string): Query<OpenedDay | null> {
-  return useQuery(
-    useCallback((store: Store) => openDay(store, dayId), [dayId]),
-  );
+  return useQuery(openDay, dayId);
 }
 
 export function useSavedDay({ day, crewName }: OpenedDay): SavedDayViewModel {

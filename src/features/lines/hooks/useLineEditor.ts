@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
 import type { Store } from '../../../shared/application/ports/Store';
 import type { Denomination, Resource } from '../../../shared/domain/crew';
 import type { EditedLine } from '../../../shared/domain/day';
@@ -50,6 +50,14 @@ export interface LineEditor<Outcome = unknown> {
   close(): void;
 }
 
+async function loadKnownRates(store: Store, wanted: Denomination) {
+  return collectKnownRates(
+    await store.listCrews(),
+    await store.listResources(),
+    wanted,
+  );
+}
+
 export function useLineEditor<Outcome>({
   line,
   denomination,
@@ -61,17 +69,7 @@ export function useLineEditor<Outcome>({
   const form = useForm(() => toLineForm(line ?? {}), line?.id);
   const { description, rate } = form.values;
 
-  const { data: known } = useQuery(
-    useCallback(
-      async (store: Store) =>
-        collectKnownRates(
-          await store.listCrews(),
-          await store.listResources(),
-          { unit, currency },
-        ),
-      [unit, currency],
-    ),
-  );
+  const { data: known } = useQuery(loadKnownRates, { unit, currency });
   const isRenamed = description !== (line?.description ?? '');
   const matches = useMemo(
     () => (isRenamed ? suggestLines(known ?? [], description) : []),

@@ -1,5 +1,4 @@
-import { useCallback, useMemo } from 'react';
-import type { DayQuery, Store } from '../../../shared/application/ports/Store';
+import type { DayQuery } from '../../../shared/application/ports/Store';
 import { formatDay } from '../../../shared/domain/dates';
 import { Badge, IncompleteBadge } from '../../../shared/ui/components/Badge';
 import { Button } from '../../../shared/ui/components/Button';
@@ -18,17 +17,11 @@ const FIRST_GAPS = 3;
 const FIRST_NOTES = 5;
 
 function useReportDays(
-  { filter: { from, to, crewIds, currency }, crews }: Report,
+  { filter, crews }: Report,
   only: DayQuery['only'],
   first: number,
 ) {
-  const { data, loadMore } = usePagedDays(
-    useMemo(
-      () => ({ from, to, crewIds, currency, only }),
-      [from, to, crewIds, currency, only],
-    ),
-    first,
-  );
+  const { data, loadMore } = usePagedDays({ ...filter, only, limit: first });
   return {
     days: (data?.days ?? []).map(day => ({
       ...day,
@@ -43,13 +36,8 @@ export function Gaps(report: Report) {
   const { navigate } = useAppNavigation();
   const today = useToday();
   const incomplete = useReportDays(report, 'incomplete', FIRST_GAPS);
-  const { filter } = report;
-  const { data = [] } = useQuery(
-    useCallback(
-      (store: Store) => loadMissing(store, filter, today),
-      [filter, today],
-    ),
-  );
+
+  const { data = [] } = useQuery(loadMissing, report.filter, today);
   const missing = useFirstFew(data, FIRST_GAPS);
 
   return incomplete.days.length + missing.shown.length === 0 ? null : (

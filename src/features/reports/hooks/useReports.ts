@@ -1,5 +1,4 @@
-import { useCallback, useState } from 'react';
-import type { Store } from '../../../shared/application/ports/Store';
+import { useState } from 'react';
 import type { DateRange } from '../../../shared/domain/dates';
 import type { Problem } from '../../../shared/domain/reading';
 import { useAction } from '../../../shared/ui/hooks/useAction';
@@ -19,6 +18,7 @@ import {
   type ReportChoice,
 } from '../application/loadReport';
 import { rangeOf } from '../domain/ranges';
+import { useReadAhead } from '../../../shared/ui/hooks/useReadAhead';
 
 export interface ReportsViewModel {
   query: Query<Report>;
@@ -33,23 +33,26 @@ export interface ReportsViewModel {
   exportCostLines(): void;
 }
 
+const firstChoice = (currency: string): ReportChoice => ({
+  range: 'This week',
+  currency,
+});
+
+export function useReportAhead(): void {
+  const { weekStartsOn, currency } = useSettings();
+  const today = useToday();
+  useReadAhead(loadReport, firstChoice(currency), { today, weekStartsOn });
+}
+
 export function useReports(): ReportsViewModel {
   const session = useSession();
   const { exporter } = useServices();
   const { weekStartsOn, currency } = useSettings();
   const today = useToday();
-  const [choice, setChoice] = useState<ReportChoice>({
-    range: 'This week',
-    currency,
-  });
+  const [choice, setChoice] = useState(firstChoice(currency));
   const [progress, onProgress] = useProgress();
 
-  const query = useQuery(
-    useCallback(
-      (store: Store) => loadReport(store, choice, { today, weekStartsOn }),
-      [choice, today, weekStartsOn],
-    ),
-  );
+  const query = useQuery(loadReport, choice, { today, weekStartsOn });
   const report = query.data;
   const { from, to } =
     typeof choice.range === 'string'

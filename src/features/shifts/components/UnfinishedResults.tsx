@@ -3,11 +3,10 @@ import type { Store } from '../../../shared/application/ports/Store';
 import { formatDay } from '../../../shared/domain/dates';
 import { Notice } from '../../../shared/ui/components/Notice';
 import { useAppNavigation } from '../../../shared/ui/hooks/useAppNavigation';
-import { useQuery } from '../../../shared/ui/hooks/useQuery';
+import { useStartingData } from '../../../shared/ui/hooks/useQuery';
 import { useToday } from '../../../shared/ui/hooks/useToday';
 import { listUnfinished, loadDrafts } from '../application/drafts';
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useEffect } from 'react';
 
 async function loadUnfinished(store: Store) {
   const unfinished = listUnfinished(await loadDrafts(store));
@@ -25,14 +24,10 @@ async function loadUnfinished(store: Store) {
 /** The way back to results that were half typed when the app was closed. */
 export function UnfinishedResults() {
   const today = useToday();
-  const { navigate } = useAppNavigation();
-  const { data = [], retry } = useQuery(loadUnfinished);
+  const { navigate, addListener } = useAppNavigation();
+  const { data = [], retry } = useStartingData(loadUnfinished);
   // A draft is not a write that screens hear of, so look again on each return.
-  useFocusEffect(
-    useCallback(() => {
-      retry();
-    }, [retry]),
-  );
+  useEffect(() => addListener('focus', retry), [addListener, retry]);
 
   return data.map(({ crewId, date, name }) => (
     <Notice

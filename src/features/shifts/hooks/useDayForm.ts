@@ -1,12 +1,9 @@
-import { useCallback } from 'react';
-import type { Store } from '../../../shared/application/ports/Store';
-import { dayOf, type LocalDate } from '../../../shared/domain/dates';
+import { type LocalDate } from '../../../shared/domain/dates';
 import type { DaySummary, ShiftDay } from '../../../shared/domain/day';
 import { format } from '../../../shared/domain/format';
 import { useAction } from '../../../shared/ui/hooks/useAction';
 import { type Bind, binder, useForm } from '../../../shared/ui/hooks/useForm';
 import { useLeaveGuard } from '../../../shared/ui/hooks/useLeaveGuard';
-import { useQuery } from '../../../shared/ui/hooks/useQuery';
 import { useStore } from '../../../shared/ui/hooks/useSession';
 import { useToast } from '../../../shared/ui/hooks/useToast';
 import { useToday } from '../../../shared/ui/hooks/useToday';
@@ -27,13 +24,10 @@ import {
 } from '../domain/dayForm';
 import type { DayPlan } from '../domain/dayPlan';
 import { type DayReading, readDayForm } from '../domain/readDayForm';
-import {
-  medianProduction,
-  queryProduction,
-  RECENT_DAYS,
-} from '../domain/unusualProduction';
+import { queryProduction } from '../domain/unusualProduction';
 import { useConfirmReplace } from './useConfirmReplace';
 import { useKeptDraft } from './useKeptDraft';
+import { useOtherDays } from './useOtherDays';
 
 interface Options {
   plan: DayPlan;
@@ -139,29 +133,4 @@ export function useDayForm({
     dropDraft,
     leave,
   };
-}
-
-function useOtherDays(
-  crewId: string,
-  date: LocalDate,
-  ownId: string | undefined,
-) {
-  const { data, isCurrent } = useQuery(
-    useCallback(
-      async (store: Store) => {
-        const crewIds = [crewId];
-        const isOther = (day: DaySummary) => day.id !== ownId;
-        const [onDate, recent] = await Promise.all([
-          store.listDays({ crewIds, ...dayOf(date) }),
-          store.listDays({ crewIds, limit: RECENT_DAYS }),
-        ]);
-        return {
-          existingDay: onDate.find(isOther),
-          median: medianProduction(recent.filter(isOther)),
-        };
-      },
-      [crewId, date, ownId],
-    ),
-  );
-  return (isCurrent && data) || { existingDay: undefined, median: null };
 }

@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
 import { loadPlan } from '../../../shared/application/loadPlans';
 import type { Store } from '../../../shared/application/ports/Store';
 import { recostDay } from '../../../shared/domain/costing';
@@ -38,9 +38,7 @@ async function loadCorrection(
 }
 
 export function useCorrection(dayId: string): Query<Correction | null> {
-  return useStartingData(
-    useCallback((store: Store) => loadCorrection(store, dayId), [dayId]),
-  );
+  return useStartingData(loadCorrection, dayId);
 }
 
 export function useEditDay({

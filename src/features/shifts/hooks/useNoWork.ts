@@ -1,5 +1,3 @@
-import { useCallback } from 'react';
-import type { Store } from '../../../shared/application/ports/Store';
 import { groupedBy } from '../../../shared/domain/collections';
 import type { Crew } from '../../../shared/domain/crew';
 import { type LocalDate, readShiftDate } from '../../../shared/domain/dates';
@@ -70,9 +68,7 @@ export function useNoWork(): NoWorkViewModel {
   const leave = useLeaveGuard(form.isChanged);
   const { ticks, ...entry } = form.values;
   const { date } = entry;
-  const query = useQuery(
-    useCallback((from: Store) => loadRound(from, date), [date]),
-  );
+  const query = useQuery(loadRound, date);
 
   const crews = (query.data ?? []).map(round => {
     const plan = planOfCrew(round);

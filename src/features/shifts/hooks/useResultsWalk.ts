@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { Store } from '../../../shared/application/ports/Store';
 import type { CrewPlan } from '../../../shared/domain/crew';
 import type { LocalDate } from '../../../shared/domain/dates';
@@ -46,9 +46,7 @@ async function loadWalk(store: Store, date: LocalDate): Promise<Walk> {
 
 export function useTodaysWalk(): Query<Walk> {
   const today = useToday();
-  return useStartingData(
-    useCallback((store: Store) => loadWalk(store, today), [today]),
-  );
+  return useStartingData(loadWalk, today);
 }
 
 export function useResultsWalk(first: Walk): WalkViewModel {

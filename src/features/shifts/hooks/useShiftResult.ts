@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { loadPlan } from '../../../shared/application/loadPlans';
 import type { Store } from '../../../shared/application/ports/Store';
 import type { Crew } from '../../../shared/domain/crew';
@@ -16,28 +15,29 @@ export interface NewResult {
   drafts: Drafts;
 }
 
+async function loadNewResult(
+  store: Store,
+  crewId: string,
+  date: LocalDate,
+): Promise<NewResult | null> {
+  const [crewPlan, drafts] = await Promise.all([
+    loadPlan(store, crewId),
+    loadDrafts(store),
+  ]);
+  return (
+    crewPlan && {
+      crew: crewPlan.crew,
+      plan: planOfCrew(crewPlan),
+      date,
+      drafts,
+    }
+  );
+}
+
 export function useShiftResult({
   crewId,
   date,
 }: Routes['ShiftResult']): Query<NewResult | null> {
   const today = useToday();
-  return useStartingData(
-    useCallback(
-      async (store: Store) => {
-        const [crewPlan, drafts] = await Promise.all([
-          loadPlan(store, crewId),
-          loadDrafts(store),
-        ]);
-        return (
-          crewPlan && {
-            crew: crewPlan.crew,
-            plan: planOfCrew(crewPlan),
-            date: date ?? today,
-            drafts,
-          }
-        );
-      },
-      [crewId, date, today],
-    ),
-  );
+  return useStartingData(loadNewResult, crewId, date ?? today);
 }

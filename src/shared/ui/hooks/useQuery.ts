@@ -1,65 +1,81 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
-import type { Store } from '../../application/ports/Store';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import type { Load, Lookup } from '../../application/lookups';
 import { useSession } from './useSession';
-
-type Load<T> = (store: Store) => Promise<T>;
 
 export interface Query<T> {
   /** The last answer, kept while the next one loads so that nothing flickers. */
   data: T | undefined;
-  /** False while `data` still answers an earlier question. */
+  /** False while `data` still answers earlier arguments. */
   isCurrent: boolean;
   error: unknown;
   retry(): void;
 }
 
-/**
- * Loads data, and again after every write. A screen that is out of sight waits
- * until it is shown, so that it never slows the one in use. `load` must keep
- * its identity until the question changes.
- */
-export function useQuery<T>(load: Load<T>, { isLive = true } = {}): Query<T> {
-  const session = useSession();
-  const [answer, setAnswer] = useState<{
-    load?: Load<T>;
-    data?: T;
-    error?: unknown;
-  }>({});
-  const asked = useRef<{ load: Load<T>; revision: number }>(null);
+interface Answer<T> {
+  lookup?: Lookup<T>;
+  data?: T;
+  error?: unknown;
+}
+
+function useAnswer<T>(lookup: Lookup<T>, isRemembered: boolean): Query<T> {
+  const [answer, setAnswer] = useState<Answer<T>>(() => {
+    const data = isRemembered ? lookup.peek() : undefined;
+    return data === undefined ? {} : { lookup, data };
+  });
+  const newest = useRef<Promise<T>>(null);
 
   const ask = useCallback(async () => {
-    const question = { load, revision: session.getRevision() };
-    asked.current = question;
-    const outcome = await load(session.store).then(
-      data => ({ data }),
-      (error: unknown) => ({ error }),
+    const asked = isRemembered ? lookup.read() : lookup.readAfresh();
+    newest.current = asked;
+    const next: Answer<T> = await asked.then(
+      data => ({ lookup, data }),
+      (error: unknown) => ({ lookup, error }),
     );
-    if (asked.current === question) {
-      setAnswer({ load, ...outcome });
+    if (newest.current === asked) {
+      setAnswer(last =>
+        last.lookup === lookup && last.data === next.data ? last : next,
+      );
     }
-  }, [load, session]);
-
-  useFocusEffect(
-    useCallback(() => {
-      const isStale =
-        isLive && asked.current?.revision !== session.getRevision();
-      if (asked.current?.load !== load || isStale) {
-        void ask();
-      }
-      return isLive ? session.subscribe(ask) : undefined;
-    }, [ask, isLive, load, session]),
-  );
+  }, [lookup, isRemembered]);
 
   return {
     data: answer.data,
-    isCurrent: answer.load === load,
+    isCurrent: answer.lookup === lookup,
     error: answer.error,
     retry: ask,
   };
 }
 
+/**
+ * Loads data, and again after every write. A screen that is out of sight waits
+ * until it is shown, so that it never slows the one in use.
+ */
+export function useQuery<Args extends unknown[], T>(
+  load: Load<Args, T>,
+  ...args: Args
+): Query<T> {
+  const { lookup, subscribe } = useSession();
+  const query = useAnswer(lookup(load, ...args), true);
+  const ask = query.retry;
+  useFocusEffect(
+    useCallback(() => {
+      ask();
+      return subscribe(ask);
+    }, [ask, subscribe]),
+  );
+  return query;
+}
+
 /** Loads what a form starts from, which later writes must not change under it. */
-export function useStartingData<T>(load: Load<T>): Query<T> {
-  return useQuery(load, { isLive: false });
+export function useStartingData<Args extends unknown[], T>(
+  load: Load<Args, T>,
+  ...args: Args
+): Query<T> {
+  const query = useAnswer(useSession().lookup(load, ...args), false);
+  const ask = query.retry;
+  useEffect(() => {
+    ask();
+  }, [ask]);
+  return query;
 }
