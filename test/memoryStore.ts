@@ -36,10 +36,12 @@ const sorted = (rows, keyOf) =>
 const groups = (rows, keyOf) => [
   ...groupedBy(sorted(rows, keyOf), keyOf).values(),
 ];
-const summary = day =>
+const BEYOND_ROW = ['id', 'currency', 'lostReason', 'isNoWork', 'isIncomplete'];
+const without = fields => day =>
   Object.fromEntries(
-    Object.entries(day).filter(([field]) => !BEYOND_SUMMARY.includes(field)),
+    Object.entries(day).filter(([field]) => !fields.includes(field)),
   );
+const summary = without(BEYOND_SUMMARY);
 const sumFigures = (days, field) =>
   days.reduce((sum, day) => sum.plus(day[field]), Big(0)).toFixed();
 const totals = (days, ...more) => ({
@@ -183,6 +185,10 @@ export function createMemoryStore(): Store {
       }),
     deleteDay: id => commit({ days: data.days.filter(day => day.id !== id) }),
     listDays: async query => find(query).map(summary),
+    listDayRows: async filter =>
+      sorted(find(filter), day => day.date + day.currency + day.crewId)
+        .map(summary)
+        .map(without(BEYOND_ROW)),
     readDays: async query => find(query),
     listEndDays: async end =>
       sorted(data.crews, crew => crew.id)
@@ -221,6 +227,11 @@ export function createMemoryStore(): Store {
         date: days[0].date,
         currency: days[0].currency,
         ...totals(days),
+      })),
+    countByDate: async filter =>
+      groups(find(filter), day => day.date).map(days => ({
+        date: days[0].date,
+        dayCount: days.length,
       })),
     sumLostTime: async filter =>
       groups(

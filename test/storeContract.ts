@@ -188,6 +188,9 @@ export function describeStoreContract(name, openStore) {
           plantCost: 240000n,
         },
       ]);
+      expect(await store.countByDate({ from: tuesday.date })).toEqual([
+        { date: tuesday.date, dayCount: 2 },
+      ]);
       expect(await store.sumByDate({ from: tuesday.date })).toEqual([
         {
           date: tuesday.date,

@@ -9,11 +9,14 @@ export function download(name: string, blob: Blob): void {
 /** A download stands in for the share sheet. */
 export const browserExporter: Exporter = {
   async exportCsv(name, text) {
-    const parts: Blob[] = [];
-    await text(async part => {
-      parts.push(new Blob([part]));
-    });
-    download(name, new Blob(parts, { type: 'text/csv' }));
+    // Joining thousands of parts at the end would hold the screen up.
+    const { readable, writable } = new TextEncoderStream();
+    const file = new Response(readable, {
+      headers: { 'content-type': 'text/csv' },
+    }).blob();
+    const writer = writable.getWriter();
+    await text(part => writer.write(part)).finally(() => writer.close());
+    download(name, await file);
   },
 
   shareText: async text =>

@@ -1,7 +1,9 @@
-import type { DateRange } from '../domain/dates';
-import { addTotals, type DateSum } from '../domain/totals';
+import { splitIntoYears, type DateRange } from '../domain/dates';
+import { type DateCount } from '../domain/totals';
 import type { DayFilter, Store } from './ports/Store';
 import type { ProgressListener } from './ports/Vault';
+
+type Counter = Pick<Store, 'countByDate' | 'getDateSpan'>;
 
 /**
  * Visits the filter's days oldest first, in runs of whole dates that hold about
@@ -9,7 +11,7 @@ import type { ProgressListener } from './ports/Vault';
  * the screen gets its turn at each read.
  */
 export async function forEachWindow(
-  store: Pick<Store, 'sumByDate'>,
+  store: Counter,
   {
     filter,
     size,
@@ -17,21 +19,39 @@ export async function forEachWindow(
   }: { filter: DayFilter; size: number; onProgress: ProgressListener },
   visit: (part: DayFilter) => Promise<void>,
 ): Promise<void> {
-  const sums = await store.sumByDate(filter);
-  const { dayCount } = addTotals(sums);
+  const counts = await countEachDate(store, filter);
+  const total = counts.reduce((sum, { dayCount }) => sum + dayCount, 0);
   let done = 0;
-  for (const { count, ...range } of splitIntoWindows(sums, size)) {
+  for (const { count, ...range } of splitIntoWindows(counts, size)) {
     await visit({ ...filter, ...range });
     done += count;
-    onProgress(done / dayCount);
+    onProgress(done / total);
   }
 }
 
-function splitIntoWindows(sums: DateSum[], size: number) {
+/** A year at a time, because even the counts of many years hold the screen up. */
+async function countEachDate(
+  store: Counter,
+  filter: DayFilter,
+): Promise<DateCount[]> {
+  const span = await store.getDateSpan();
+  const counts: DateCount[] = [];
+  for (const year of span
+    ? splitIntoYears({
+        from: filter.from ?? span.from,
+        to: filter.to ?? span.to,
+      })
+    : []) {
+    counts.push(...(await store.countByDate({ ...filter, ...year })));
+  }
+  return counts;
+}
+
+function splitIntoWindows(counts: DateCount[], size: number) {
   const windows: (DateRange & { count: number })[] = [];
-  for (const { date, dayCount } of sums) {
+  for (const { date, dayCount } of counts) {
     const last = windows.at(-1);
-    if (last && (last.count < size || last.to === date)) {
+    if (last && last.count < size) {
       last.to = date;
       last.count += dayCount;
     } else {

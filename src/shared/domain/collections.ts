@@ -31,13 +31,21 @@ export function changedFields<T extends object>(now: T, before: T): Partial<T> {
   return changed;
 }
 
-/** The same function, working each text out only once. */
+const REMEMBERED_CHARACTERS = 1_000_000;
+
+/** The same function, without working out again a text that it met lately. */
 export function remembering<T>(work: (text: string) => T): (text: string) => T {
   const known = new Map<string, T>();
+  let characters = 0;
   return text => {
     let result = known.get(text);
     if (result === undefined) {
       result = work(text);
+      characters += text.length;
+      if (characters > REMEMBERED_CHARACTERS) {
+        known.clear();
+        characters = text.length;
+      }
       known.set(text, result);
     }
     return result;

@@ -3,8 +3,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { format } from 'date-fns/format';
 import { formatISO } from 'date-fns/formatISO';
-import { isValid } from 'date-fns/isValid';
-import { parseISO } from 'date-fns/parseISO';
+import { isExists } from 'date-fns/isExists';
 import { startOfWeek } from 'date-fns/startOfWeek';
 import { EARLIEST_DATE } from './limits';
 import { demand, type Reading } from './reading';
@@ -26,13 +25,20 @@ export function toLocalDate(instant: Date): LocalDate {
   return formatISO(instant, { representation: 'date' });
 }
 
+function partsOf(
+  date: LocalDate,
+): [year: number, monthIndex: number, day: number] {
+  const [year, month, day] = date.split('-');
+  return [Number(year), Number(month) - 1, Number(day)];
+}
+
 /** Noon exists on every date, whereas daylight saving can skip midnight. */
 export function atNoon(date: LocalDate): Date {
-  return parseISO(`${date}T12:00:00`);
+  return new Date(...partsOf(date), 12);
 }
 
 export function isLocalDate(text: string): boolean {
-  return /^\d{4}-\d\d-\d\d$/.test(text) && isValid(atNoon(text));
+  return /^\d{4}-\d\d-\d\d$/.test(text) && isExists(...partsOf(text));
 }
 
 export function plusDays(date: LocalDate, days: number): LocalDate {
@@ -61,6 +67,17 @@ export function monthOf(date: LocalDate): DateRange {
 
 export function yearOf(date: LocalDate): DateRange {
   return { from: `${date.slice(0, 4)}-01-01`, to: `${date.slice(0, 4)}-12-31` };
+}
+
+export function splitIntoYears({ from, to }: DateRange): DateRange[] {
+  const [[first], [last]] = [partsOf(from), partsOf(to)];
+  return Array.from({ length: last - first + 1 }, (_, index) => {
+    const year = yearOf(String(first + index).padStart(4, '0'));
+    return {
+      from: year.from > from ? year.from : from,
+      to: year.to < to ? year.to : to,
+    };
+  });
 }
 
 export function readShiftDate(

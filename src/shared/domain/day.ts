@@ -57,12 +57,12 @@ export interface DaySnapshot {
 
 export type CategoryCosts = Record<`${Category}Cost`, Cents>;
 
-/** What lists and the CSV need of a day. Reading it never opens a snapshot. */
-export interface DaySummary extends Denomination {
-  id: string;
+/** What the main CSV needs of a day. */
+export interface DayRow {
   crewId: string;
   date: LocalDate;
   operationName: string;
+  unit: string;
   production: Decimal;
   hoursWorked: Decimal;
   revenue: Cents;
@@ -72,11 +72,16 @@ export interface DaySummary extends Denomination {
   profit: Cents;
   breakEvenUnits: Decimal | null;
   metTarget: boolean | null;
+  note: string;
+}
+
+/** What lists need of a day. Reading it never opens a snapshot. */
+export interface DaySummary extends DayRow, Denomination {
+  id: string;
   lostReason: LostReason | null;
   isNoWork: boolean;
   /** Saved while a line still needed a rate. */
   isIncomplete: boolean;
-  note: string;
 }
 
 /** A day as stored. Its snapshot is null if that has become unreadable. */

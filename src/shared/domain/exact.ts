@@ -45,10 +45,8 @@ export function fromScaled(digits: string, decimals: number): Decimal {
 
 /** Adds zeros up to a number of decimals; never rounds. */
 export function padDecimals(figure: Decimal, decimals: number): string {
-  const [whole = '', fraction = ''] = figure.split('.');
-  return fraction.length >= decimals
-    ? figure
-    : `${whole}.${fraction.padEnd(decimals, '0')}`;
+  const pointed = figure.includes('.') ? figure : `${figure}.`;
+  return pointed.padEnd(pointed.indexOf('.') + 1 + decimals, '0');
 }
 
 function placePoint(digits: string, decimals: number): string {

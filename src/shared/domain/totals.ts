@@ -2,6 +2,7 @@ import type { Denomination } from './crew';
 import type { LocalDate } from './dates';
 import type { CategoryCosts, LostReason } from './day';
 import type { Cents, Decimal } from './exact';
+import { format } from './format';
 
 /** A sum over days that share a currency. */
 export interface Totals {
@@ -25,6 +26,8 @@ export interface DateSum extends Totals {
   date: LocalDate;
   currency: string;
 }
+
+export type DateCount = Pick<DateSum, 'date' | 'dayCount'>;
 
 /** One period of a chart. */
 export interface Bar extends Totals {
@@ -57,4 +60,12 @@ export function profitOf({
   totalCost,
 }: Pick<Totals, 'revenue' | 'totalCost'>): Cents {
   return revenue - totalCost;
+}
+
+/** "3 of 5 days" */
+export function describeDaysOnTarget({
+  onTargetCount,
+  dayCount,
+}: CrewSum): string {
+  return `${format.figure(String(onTargetCount))} of ${format.count(dayCount, 'day')}`;
 }

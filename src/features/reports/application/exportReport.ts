@@ -5,7 +5,7 @@ import type { ProgressListener } from '../../../shared/application/ports/Vault';
 import type { Session } from '../../../shared/application/session';
 import type { Crew } from '../../../shared/domain/crew';
 import type { DateRange } from '../../../shared/domain/dates';
-import type { DaySummary } from '../../../shared/domain/day';
+import type { DayRow } from '../../../shared/domain/day';
 import { COST_LINE_COLUMNS, toCostLines } from '../domain/costLines';
 import { type Column, csvWriter } from '../domain/csv';
 import { DAY_COLUMNS, type NamedDay } from '../domain/dayColumns';
@@ -20,7 +20,7 @@ export interface ExportJob {
   onProgress: ProgressListener;
 }
 
-type Arrange = <Day extends DaySummary>(days: Day[]) => NamedDay<Day>[];
+type Arrange = <Day extends DayRow>(days: Day[]) => NamedDay<Day>[];
 
 interface CsvFile<Row> {
   prefix: string;
@@ -36,7 +36,7 @@ export function exportDays(job: ExportJob): Promise<void> {
     columns: DAY_COLUMNS,
     daysPerWindow: 500,
     readRows: async (store, part, arrange) =>
-      arrange(await store.listDays(part)),
+      arrange(await store.listDayRows(part)),
   });
 }
 
@@ -44,7 +44,7 @@ export function exportCostLines(job: ExportJob): Promise<void> {
   return exportFile(job, {
     prefix: 'crew-cost-lines',
     columns: COST_LINE_COLUMNS,
-    daysPerWindow: 36,
+    daysPerWindow: 30,
     readRows: async (store, part, arrange) =>
       arrange(await store.readDays(part)).flatMap(toCostLines),
   });

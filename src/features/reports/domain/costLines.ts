@@ -24,7 +24,7 @@ interface Entry {
   basis?: RateBasis;
 }
 
-interface CostLine extends NamedDay {
+interface CostLine extends NamedDay<StoredDay> {
   entry: Entry;
 }
 

@@ -30,27 +30,27 @@ export function csvWriter<Row>(
       delimiter,
     });
 
-  function write(rows: Row[]) {
-    const encoders = {
-      code: (value: string) => value,
-      text: remembering(quote),
-      number: (value: string) =>
-        delimiter === ';' ? value.replace('.', ',') : value,
-    };
-    const cells = columns.map(({ kind, cellOf }) => {
-      const encode = encoders[kind];
-      return (row: Row) => encode(cellOf(row) ?? '');
-    });
-    return rows
-      .map(row => cells.map(cell => cell(row)).join(delimiter) + LINE_END)
-      .join('');
-  }
+  const encoders = {
+    code: (value: string) => value,
+    text: remembering(quote),
+    number: (value: string) =>
+      delimiter === ';' ? value.replace('.', ',') : value,
+  };
+  const cells = columns.map(({ kind, cellOf }) => ({
+    cellOf,
+    encode: encoders[kind],
+  }));
+
+  const toLine = (row: Row) =>
+    cells
+      .map(({ cellOf, encode }) => encode(cellOf(row) ?? ''))
+      .join(delimiter) + LINE_END;
 
   return {
     header:
       BYTE_ORDER_MARK +
       columns.map(column => column.name).join(delimiter) +
       LINE_END,
-    write,
+    write: rows => rows.map(toLine).join(''),
   };
 }

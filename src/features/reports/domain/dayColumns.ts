@@ -1,8 +1,8 @@
-import type { DaySummary } from '../../../shared/domain/day';
+import type { DayRow } from '../../../shared/domain/day';
 import { fromCents, padDecimals } from '../../../shared/domain/exact';
 import type { Column } from './csv';
 
-export interface NamedDay<Day = DaySummary> {
+export interface NamedDay<Day = DayRow> {
   day: Day;
   crewName: string;
 }

@@ -1,8 +1,13 @@
 import type { Crew, Resource } from '../../domain/crew';
 import type { DateRange } from '../../domain/dates';
-import type { DaySummary, ShiftDay, StoredDay } from '../../domain/day';
+import type { DayRow, DaySummary, ShiftDay, StoredDay } from '../../domain/day';
 import type { Settings } from '../../domain/settings';
-import type { CrewSum, DateSum, LostTimeSum } from '../../domain/totals';
+import type {
+  CrewSum,
+  DateCount,
+  DateSum,
+  LostTimeSum,
+} from '../../domain/totals';
 
 export interface CrewFilter {
   ids?: readonly string[];
@@ -47,6 +52,8 @@ export interface Store {
   listDays(query: DayQuery): Promise<DaySummary[]>;
   /** As listDays, but whole, and so far slower. */
   readDays(query: DayQuery): Promise<StoredDay[]>;
+  /** Oldest first, with only what the main CSV needs. */
+  listDayRows(filter: DayFilter): Promise<DayRow[]>;
   /** The first or last day of each active crew that has one. */
   listEndDays(end: 'first' | 'last'): Promise<DaySummary[]>;
   /** From the first date that has a day to the last. */
@@ -56,6 +63,8 @@ export interface Store {
   sumByCrew(filter: DayFilter): Promise<CrewSum[]>;
   /** Oldest first, one for each date and currency. */
   sumByDate(filter: DayFilter): Promise<DateSum[]>;
+  /** Oldest first. */
+  countByDate(filter: DayFilter): Promise<DateCount[]>;
   sumLostTime(filter: DayFilter): Promise<LostTimeSum[]>;
 
   getSettings(): Promise<Settings>;

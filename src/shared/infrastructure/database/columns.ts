@@ -33,11 +33,6 @@ export function flag(name: string) {
   return integer(name, { mode: 'boolean' });
 }
 
-/** Read as text, because a sum can pass what a double holds. */
-export function exactSum<Column extends SQLiteColumn>(column: Column) {
-  return sql`cast(sum(${column}) as text)`.mapWith(column);
-}
-
 export function isBetween(
   column: SQLiteColumn,
   least: number,

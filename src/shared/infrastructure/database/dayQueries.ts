@@ -8,14 +8,13 @@ import type { Connection } from './connection';
 import { matchingDays } from './dayConditions';
 import { crews, days, daySnapshots } from './schema';
 import { readSnapshot, writeSnapshot } from './snapshotJson';
+import { packed, unpacked } from './packedRows';
 
-const SUMMARY = {
-  id: days.id,
+const ROW_COLUMNS = {
   crewId: days.crewId,
   date: days.date,
   operationName: days.operationName,
   unit: days.unit,
-  currency: days.currency,
   production: days.production,
   hoursWorked: days.hoursWorked,
   revenue: days.revenue,
@@ -25,10 +24,23 @@ const SUMMARY = {
   profit: days.profit,
   breakEvenUnits: days.breakEvenUnits,
   metTarget: days.metTarget,
+  note: days.note,
+};
+
+const ROW = packed(ROW_COLUMNS);
+
+const SUMMARY = packed({
+  ...ROW_COLUMNS,
+  id: days.id,
+  currency: days.currency,
   lostReason: days.lostReason,
   isNoWork: days.isNoWork,
   isIncomplete: days.isIncomplete,
-  note: days.note,
+});
+
+const WHOLE = {
+  ...packed(getTableColumns(days)),
+  snapshot: daySnapshots.snapshot,
 };
 
 function newestFirst<Select extends SQLiteSelect>(
@@ -43,6 +55,9 @@ function newestFirst<Select extends SQLiteSelect>(
 }
 
 export function dayQueries({ db, write }: Connection) {
+  // A crew's usual days all have the very same snapshot.
+  const readKnown = remembering(readSnapshot);
+
   const put = ({ snapshot, ...day }: ShiftDay) => [
     db
       .delete(days)
@@ -72,35 +87,44 @@ export function dayQueries({ db, write }: Connection) {
     deleteDay: id => write(db.delete(days).where(eq(days.id, id))),
 
     listDays: query =>
-      newestFirst(db.select(SUMMARY).from(days).$dynamic(), query),
+      unpacked(newestFirst(db.select(SUMMARY).from(days).$dynamic(), query)),
+
+    listDayRows: filter =>
+      unpacked(
+        db
+          .select(ROW)
+          .from(days)
+          .where(matchingDays(filter))
+          .orderBy(days.date, days.currency, days.crewId),
+      ),
 
     async readDays(query) {
       const whole = db
-        .select({ ...getTableColumns(days), snapshot: daySnapshots.snapshot })
+        .select(WHOLE)
         .from(days)
         .leftJoin(daySnapshots, eq(daySnapshots.dayId, days.id));
       const rows = await newestFirst(whole.$dynamic(), query);
-      // A crew's usual days all have the very same snapshot.
-      const read = remembering(readSnapshot);
-      return rows.map(row => ({
+      return rows.map(({ row, snapshot }) => ({
         ...row,
-        snapshot: read(row.snapshot ?? ''),
+        snapshot: readKnown(snapshot ?? ''),
       }));
     },
 
     listEndDays: end =>
-      db
-        .select(SUMMARY)
-        .from(crews)
-        .crossJoin(days)
-        .where(
-          and(
-            eq(crews.archived, false),
-            eq(days.crewId, crews.id),
-            eq(days.date, endDate(end).where(eq(days.crewId, crews.id))),
-          ),
-        )
-        .orderBy(crews.id),
+      unpacked(
+        db
+          .select(SUMMARY)
+          .from(crews)
+          .crossJoin(days)
+          .where(
+            and(
+              eq(crews.archived, false),
+              eq(days.crewId, crews.id),
+              eq(days.date, endDate(end).where(eq(days.crewId, crews.id))),
+            ),
+          )
+          .orderBy(crews.id),
+      ),
 
     async getDateSpan() {
       const [[first], [last]] = await Promise.all([

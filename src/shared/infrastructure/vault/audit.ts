@@ -47,13 +47,13 @@ export async function auditRows(
     (await db.select().from(resources)).every(line => v.is(lineShape, line)),
   );
 
-  const { readDays } = dayQueries(connection);
+  const queries = { ...dayQueries(connection), ...sumQueries(connection) };
   let unreadableDays = 0;
   await forEachWindow(
-    sumQueries(connection),
+    queries,
     { filter: {}, size: DAYS_PER_WINDOW, onProgress },
     async part => {
-      unreadableDays += (await readDays(part)).filter(
+      unreadableDays += (await queries.readDays(part)).filter(
         day => !recostDay(day),
       ).length;
     },

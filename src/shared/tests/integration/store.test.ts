@@ -101,9 +101,14 @@ test('random operations leave the fake and SQLite equal', async () => {
     for (const [method, ...args] of [['wipeAll'], ...operations]) {
       outcomes.push(await store[method](...args).catch(error => error.name));
     }
-    const reads = ['listDays', 'sumByCrew', 'sumByDate', 'sumLostTime'].flatMap(
-      method => [store[method]({}), store[method](asked)],
-    );
+    const reads = [
+      'listDays',
+      'listDayRows',
+      'sumByCrew',
+      'sumByDate',
+      'countByDate',
+      'sumLostTime',
+    ].flatMap(method => [store[method]({}), store[method](asked)]);
     return Promise.all([
       outcomes,
       readEverything(store),
