@@ -7,11 +7,13 @@ export function behaveLikeAPhone(): void {
     currentlyFocusedInput: TextInput.State.currentlyFocusedField,
   });
 
-  // On a phone, hiding a view from screen readers also keeps the focus out of it.
+  // On a phone, the focus cannot reach the screen under a sheet.
   new MutationObserver(changes => {
     for (const { target } of changes) {
-      if (target instanceof HTMLElement && target.role !== 'dialog') {
-        target.inert = target.ariaHidden === 'true';
+      if (target instanceof HTMLElement) {
+        target.inert = target.matches(
+          '[aria-hidden=true]:has(+ [role=dialog])',
+        );
       }
     }
   }).observe(document.body, {

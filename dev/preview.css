@@ -49,6 +49,14 @@ body {
   overflow: clip !important;
 }
 
+/* A phone hides a covered screen or tab but keeps its layout. The web drops the
+   first one's layout, and leaves the second within reach of the Tab key. */
+#phone [aria-hidden='true'][style*='display: none'],
+#phone [style*='z-index: -1'] > [aria-hidden='true'] {
+  display: flex !important;
+  content-visibility: hidden;
+}
+
 /* A phone's multi-line input grows with its text. */
 textarea {
   field-sizing: content;

@@ -14,7 +14,7 @@ export const LEDGER_JOBS = { usual: 1, large: 10 };
 export type LedgerSize = keyof typeof LEDGER_JOBS;
 
 const CREWS_PER_JOB = 12;
-const DAYS_PER_JOB = 500;
+export const DAYS_PER_JOB = 500;
 
 const LINE_KINDS: [Category, string, RateBasis, number][] = [
   ['plant', 'Excavator', 'per_hour', 140],

@@ -32,9 +32,12 @@ const Tab =
 /** The library's own bar has a fixed height, which clips large text. */
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
-  // Building Reports after the start, while the user reads Crews, shortens its first tap.
+  // Reports is built while the user reads Crews, once its figures have been read ahead.
   useEffect(() => {
-    const timer = setTimeout(() => navigation.preload('Reports'), AT_REST_MS);
+    const timer = setTimeout(
+      () => navigation.preload('Reports'),
+      2 * AT_REST_MS,
+    );
     return () => clearTimeout(timer);
   }, [navigation]);
 

@@ -8,10 +8,8 @@ export type Load<Args extends unknown[], T> = (
 
 /** One load with its arguments. The same pair always gives the same object. */
 export interface Lookup<T> {
-  /** Reads the store only if it has been written to since the last answer. */
+  /** Reads the store only if it has changed since the last answer. */
   read(): Promise<T>;
-  /** For loads of drafts, which change without counting as a write. */
-  readAfresh(): Promise<T>;
   /** The answer, if it is at hand and still true. */
   peek(): T | undefined;
   /** Supplies an answer taken from another lookup's peek(). */
@@ -25,7 +23,7 @@ export interface Reader extends Store {
   ): Lookup<T>;
 }
 
-/** Remembers what was read. Call `forget` after every write. */
+/** Remembers what was read. Call `forget` whenever the store changes. */
 export function createLookups(store: Store) {
   const byLoad = new WeakMap<object, Map<string, Lookup<unknown>>>();
   const answers = new Map<
@@ -33,14 +31,13 @@ export function createLookups(store: Store) {
     { promise: Promise<unknown>; value?: unknown }
   >();
 
-  function create(readAfresh: () => Promise<unknown>): Lookup<unknown> {
+  function create(load: () => Promise<unknown>): Lookup<unknown> {
     const created: Lookup<unknown> = {
-      readAfresh,
       peek: () => answers.get(created)?.value,
       prime: value =>
         answers.set(created, { promise: Promise.resolve(value), value }),
       async read() {
-        const answer = answers.get(created) ?? { promise: readAfresh() };
+        const answer = answers.get(created) ?? { promise: load() };
         answers.set(created, answer);
         try {
           answer.value = await answer.promise;

@@ -32,7 +32,14 @@ export async function startSession(store: Store): Promise<Session> {
   }
 
   return {
-    store: afterWrites(store, announce),
+    store: {
+      ...afterWrites(store, announce),
+      // A draft changes on each keystroke, so it outdates answers but reloads no screen.
+      setDraft(key, text) {
+        forget();
+        return store.setDraft(key, text);
+      },
+    },
     lookup,
     getRevision: () => revision,
     getSettings: () => settings,

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { plannedBreakEven } from './costing';
-import { type DaySummary, LOST_REASON_LABELS, type DaySnapshot } from './day';
+import { type DaySummary, LOST_REASON_LABELS, type DayResult } from './day';
 import { format } from './format';
 
 type Described = Omit<DaySummary, 'id'>;
@@ -47,11 +47,8 @@ export function describeGap({
 }
 
 /** "Break-even 88.00 m for 12 h (planned 80.00 m)", or null if the two agree. */
-export function describeMovedTarget(
-  day: Described,
-  snapshot: DaySnapshot,
-): string | null {
-  const planned = plannedBreakEven(snapshot);
+export function describeMovedTarget(day: DayResult): string | null {
+  const planned = plannedBreakEven(day.snapshot);
   if (
     day.isNoWork ||
     planned === null ||

@@ -1,6 +1,8 @@
 import type { Cents } from './exact';
 
 export const MAX_AMOUNT: Cents = 99_999_999_999_999n;
+export const isPastMaxAmount = (amount: Cents) => amount > MAX_AMOUNT;
+
 export const MAX_CREWS = 1000;
 export const MAX_CREW_LINES = 250;
 /** Leaves a full crew room for one-off lines. */

@@ -153,11 +153,11 @@ test('data too damaged to back up can still be shared as it is', async () => {
 test('a failed read offers to try again', async () => {
   const { device } = await renderApp(site);
   await device.sql('ALTER TABLE resources RENAME TO mislaid');
-  await tap(/Kerb north/);
+  await tap("Enter today's results");
   await sees('Could not load this');
   await device.sql('ALTER TABLE mislaid RENAME TO resources');
   await tap('Try again');
-  await sees('8.00 m/h');
+  await sees('80.00 m');
 });
 
 test('a render error shows a way back', async () => {

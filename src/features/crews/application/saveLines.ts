@@ -5,7 +5,7 @@ import { Refusal } from '../../../shared/application/Refusal';
 import { fixedCostOfShift } from '../../../shared/domain/costing';
 import type { Crew, CrewPlan, Resource } from '../../../shared/domain/crew';
 import { AMOUNT_TOO_LARGE } from '../../../shared/domain/figures';
-import { MAX_AMOUNT, MAX_CREW_LINES } from '../../../shared/domain/limits';
+import { isPastMaxAmount, MAX_CREW_LINES } from '../../../shared/domain/limits';
 import { bareLine, type Line } from '../../../shared/domain/line';
 import { isSameThing, pricesAlike } from '../../../shared/domain/sameRate';
 
@@ -26,7 +26,7 @@ export async function saveResources(
     if (lines.length > MAX_CREW_LINES) {
       throw new Refusal(CREW_IS_FULL);
     }
-    if (fixedCostOfShift(lines, crew.shiftHours) > MAX_AMOUNT) {
+    if (isPastMaxAmount(fixedCostOfShift(lines, crew.shiftHours))) {
       throw new Refusal(AMOUNT_TOO_LARGE.message);
     }
   }

@@ -14,6 +14,8 @@ import { describeCharge, describeExtras } from '../../lines';
 interface Props {
   crew: Crew;
   resource: Resource;
+  /** A swipeable takes longer to build than the row inside it. */
+  isSwipeable: boolean;
   onEdit(resource: Resource): void;
   onRemove(resource: Resource): void;
 }
@@ -30,6 +32,7 @@ function describeCost(
 export const ResourceRow = memo(function SwipeableResource({
   crew,
   resource,
+  isSwipeable,
   onEdit,
   onRemove,
 }: Props) {
@@ -44,7 +47,30 @@ export const ResourceRow = memo(function SwipeableResource({
     setIsSwiped(isOpen);
   }
 
-  return (
+  const card = (
+    <Card>
+      <Row
+        title={resource.description}
+        detail={describeCharge(resource, crew)}
+        end={
+          resource.needsRate ? (
+            <Badge label="needs rate" />
+          ) : (
+            <Text variant="amount">{describeCost(resource, crew)}</Text>
+          )
+        }
+        onPress={() => dragged.current || onEdit(resource)}
+      >
+        {extras !== null && (
+          <Text variant="small" colour="secondary">
+            {extras}
+          </Text>
+        )}
+      </Row>
+    </Card>
+  );
+
+  return isSwipeable ? (
     <ReanimatedSwipeable
       overshootRight={false}
       rightThreshold={32}
@@ -62,27 +88,10 @@ export const ResourceRow = memo(function SwipeableResource({
         </View>
       )}
     >
-      <Card>
-        <Row
-          title={resource.description}
-          detail={describeCharge(resource, crew)}
-          end={
-            resource.needsRate ? (
-              <Badge label="needs rate" />
-            ) : (
-              <Text variant="amount">{describeCost(resource, crew)}</Text>
-            )
-          }
-          onPress={() => dragged.current || onEdit(resource)}
-        >
-          {extras !== null && (
-            <Text variant="small" colour="secondary">
-              {extras}
-            </Text>
-          )}
-        </Row>
-      </Card>
+      {card}
     </ReanimatedSwipeable>
+  ) : (
+    card
   );
 });
 

@@ -6,7 +6,7 @@ import {
   readOptionalFigure,
 } from '../../../shared/domain/figures';
 import { format } from '../../../shared/domain/format';
-import { MAX_AMOUNT, MAX_LENGTH } from '../../../shared/domain/limits';
+import { isPastMaxAmount, MAX_LENGTH } from '../../../shared/domain/limits';
 import type { Line } from '../../../shared/domain/line';
 import {
   type FormReading,
@@ -94,7 +94,7 @@ export function readCrewForm(
   const shiftHours = readFigure(form.shiftHours, 'shiftHours', 'h');
   const isTooCostly =
     shiftHours.value !== undefined &&
-    fixedCostOfShift(lines, shiftHours.value) > MAX_AMOUNT;
+    isPastMaxAmount(fixedCostOfShift(lines, shiftHours.value));
   return readAll<CrewTerms>({
     name: readName(form.name, others),
     operationName: readText(

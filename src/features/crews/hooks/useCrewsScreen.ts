@@ -5,6 +5,7 @@ import { useSession, useSettings } from '../../../shared/ui/hooks/useSession';
 import { useToast } from '../../../shared/ui/hooks/useToast';
 import { useToday } from '../../../shared/ui/hooks/useToday';
 import { useServices } from '../../../shared/ui/services';
+import { useWalkAhead } from '../../shifts';
 import { loadToday, type Today } from '../application/loadToday';
 import { writeTargets } from '../domain/describeTargets';
 import { useAppNavigation } from '../../../shared/ui/hooks/useAppNavigation';
@@ -25,6 +26,7 @@ export function useCrewsScreen(): CrewsViewModel {
   const { navigate } = useAppNavigation();
   const showToast = useToast();
   const query = useQuery(loadToday, today, weekStartsOn);
+  useWalkAhead();
 
   const share = useAction(async () => {
     const { text, leftOut } = writeTargets(query.data?.crews ?? [], today);

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { costCrew } from '../../../shared/domain/costing';
-import { MAX_AMOUNT } from '../../../shared/domain/limits';
+import { isPastMaxAmount } from '../../../shared/domain/limits';
 import { useAction } from '../../../shared/ui/hooks/useAction';
 import { useStore } from '../../../shared/ui/hooks/useSession';
 import { type LineEditor, useLineEditor } from '../../lines';
@@ -43,7 +43,7 @@ export function useResourceSheet(
         ...plan.resources.filter(other => other.id !== resource?.id),
         line,
       ]);
-      return totals.fixedDailyCost > MAX_AMOUNT ? null : { line, totals };
+      return isPastMaxAmount(totals.fixedDailyCost) ? null : { line, totals };
     },
   });
 

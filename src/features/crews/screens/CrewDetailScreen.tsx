@@ -26,6 +26,7 @@ import {
   useCrewDetail,
 } from '../hooks/useCrewDetail';
 import type { CostedPlan } from '../application/loadCostedPlan';
+import { useIsDrawn } from '../../../shared/ui/hooks/useIsDrawn';
 
 export function CrewDetailScreen({ route }: ScreenProps<'CrewDetail'>) {
   const vm = useCrewDetail(route.params.crewId);
@@ -45,6 +46,7 @@ function CrewDetail({
 }) {
   const { navigate } = useAppNavigation();
   const { crew, resources, totals } = plan;
+  const isDrawn = useIsDrawn();
   const params = { crewId: crew.id };
   const terms = [
     crew.operationName,
@@ -97,6 +99,7 @@ function CrewDetail({
             <ResourceRow
               crew={crew}
               resource={item}
+              isSwipeable={isDrawn}
               onEdit={vm.edit}
               onRemove={vm.remove}
             />

@@ -1,5 +1,4 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { format } from '../../../shared/domain/format';
 import { Card, CardBody } from '../../../shared/ui/components/Card';
 import { EmptyState } from '../../../shared/ui/components/EmptyState';
 import { Split } from '../../../shared/ui/components/layout';
@@ -15,6 +14,7 @@ import { Text } from '../../../shared/ui/components/Text';
 import type { ScreenProps } from '../../../shared/ui/routes';
 import { WeekOfDays } from '../components/WeekOfDays';
 import { type HistoryViewModel, useHistory } from '../hooks/useHistory';
+import { describeDaysOnTarget } from '../../../shared/domain/totals';
 
 export function HistoryScreen({ route }: ScreenProps<'History'>) {
   const vm = useHistory(route.params.crewId);
@@ -26,7 +26,7 @@ export function HistoryScreen({ route }: ScreenProps<'History'>) {
         <ScreenList
           data={vm.weeks}
           initialNumToRender={1}
-          maxToRenderPerBatch={2}
+
           keyExtractor={week => week.from}
           renderItem={({ item }) => <WeekOfDays week={item} />}
           onEndReached={vm.loadMore}
@@ -58,7 +58,7 @@ function ToDate({ toDate, bars }: HistoryViewModel) {
               <Text variant="eyebrow" colour="secondary">
                 On target
               </Text>
-              <Text variant="title">{`${format.figure(String(toDate.onTargetCount))} of ${format.count(toDate.dayCount, 'day')}`}</Text>
+              <Text variant="title">{describeDaysOnTarget(toDate)}</Text>
             </>
           }
         >

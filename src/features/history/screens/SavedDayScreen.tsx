@@ -2,7 +2,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { describeWork } from '../../../shared/domain/describeDay';
 import { Button, IconButton } from '../../../shared/ui/components/Button';
-import { DayResultCard } from '../../../shared/ui/components/DayResultCard';
+import {
+  MovedTarget,
+  VerdictStrip,
+} from '../../../shared/ui/components/DayVerdict';
 import { NoteField } from '../../../shared/ui/components/form';
 import { Notice } from '../../../shared/ui/components/Notice';
 import {
@@ -19,6 +22,7 @@ import {
   useOpenedDay,
   useSavedDay,
 } from '../hooks/useSavedDay';
+import { ProfitCard } from '../../../shared/ui/components/ProfitCard';
 
 export function SavedDayScreen({ route }: ScreenProps<'SavedDay'>) {
   return (
@@ -77,7 +81,15 @@ function SavedDay(opened: OpenedDay) {
       }
     >
       <ScreenScroll>
-        <DayResultCard day={day} />
+        <ProfitCard
+          label="Profit"
+          amounts={day}
+          currency={day.currency}
+          isIncomplete={day.isIncomplete}
+          strip={<VerdictStrip day={day} />}
+        >
+          {costing && <MovedTarget day={costing.day} />}
+        </ProfitCard>
         {costing ? (
           <Why {...costing} />
         ) : (

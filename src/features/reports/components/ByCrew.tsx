@@ -1,6 +1,9 @@
 import { type Cents, fromCents, ratio } from '../../../shared/domain/exact';
 import { format } from '../../../shared/domain/format';
-import type { CrewSum } from '../../../shared/domain/totals';
+import {
+  describeDaysOnTarget,
+  type CrewSum,
+} from '../../../shared/domain/totals';
 import { Badge } from '../../../shared/ui/components/Badge';
 import { Button } from '../../../shared/ui/components/Button';
 import { TotalProfit } from '../../../shared/ui/components/Profit';
@@ -36,19 +39,13 @@ function describeUnitCost({
     : rates;
 }
 
-function describeOutput({
-  production,
-  hoursWorked,
-  unit,
-  onTargetCount,
-  dayCount,
-}: CrewSum): string {
+function describeOutput(crew: CrewSum): string {
+  const { production, hoursWorked, unit } = crew;
   const perHour = ratio(production, hoursWorked);
-  const onTarget = `${format.figure(String(onTargetCount))} of ${format.count(dayCount, 'day')} on target`;
   return [
     format.measure(production, unit),
     perHour && format.average(perHour, `${unit}/h`),
-    onTarget,
+    `${describeDaysOnTarget(crew)} on target`,
   ]
     .filter(Boolean)
     .join(' · ');

@@ -1,19 +1,25 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import { memo, useDeferredValue } from 'react';
+import { memo, useContext, useDeferredValue, useState } from 'react';
 import { EmptyState } from '../../../shared/ui/components/EmptyState';
 import type { Report } from '../application/loadReport';
 import { ByCrew } from './ByCrew';
 import { CostByCategory, LostTime } from './Costs';
 import { Gaps, Notes } from './DayLinks';
 import { Summary } from './Summary';
+import { IsInViewContext } from '../../../shared/ui/hooks/useToast';
 
 interface Props {
   report: Report;
 }
 
 export const ReportBody = memo(function ReportCards({ report }: Props) {
+  const isInView = useContext(IsInViewContext);
+  const [hasBeenSeen, setHasBeenSeen] = useState(isInView);
+  if (isInView && !hasBeenSeen) {
+    setHasBeenSeen(true);
+  }
   // The totals answer the tap first; the cards below them follow a moment later.
-  const detailed = useDeferredValue<Report | null>(report, null);
+  const detailed = useDeferredValue(hasBeenSeen ? report : null, null);
   return (
     <>
       {report.totals.dayCount === 0 ? (

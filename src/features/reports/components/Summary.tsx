@@ -3,16 +3,12 @@ import { memo } from 'react';
 import { formatRange } from '../../../shared/domain/dates';
 import { sumCents } from '../../../shared/domain/exact';
 import { format } from '../../../shared/domain/format';
-import {
-  Card,
-  CardBody,
-  StatusStrip,
-} from '../../../shared/ui/components/Card';
-import { ProfitSummary } from '../../../shared/ui/components/Profit';
+import { StatusStrip } from '../../../shared/ui/components/Card';
 import { ProfitChart } from '../../../shared/ui/components/ProfitChart';
 import { Text } from '../../../shared/ui/components/Text';
 import { useToday } from '../../../shared/ui/hooks/useToday';
 import type { Report } from '../application/loadReport';
+import { ProfitCard } from '../../../shared/ui/components/ProfitCard';
 
 export const Summary = memo(function SummaryCard({
   report,
@@ -21,18 +17,15 @@ export const Summary = memo(function SummaryCard({
 }) {
   const { filter, totals, bars } = report;
   return (
-    <Card>
-      <CardBody>
-        <ProfitSummary
-          label={`Profit · ${formatRange(filter, useToday())}`}
-          amounts={totals}
-          currency={filter.currency}
-          isIncomplete={totals.incompleteCount > 0}
-        />
-        <ProfitChart bars={bars} currency={filter.currency} />
-      </CardBody>
-      <LostTimeStrip {...report} />
-    </Card>
+    <ProfitCard
+      label={`Profit · ${formatRange(filter, useToday())}`}
+      amounts={totals}
+      currency={filter.currency}
+      isIncomplete={totals.incompleteCount > 0}
+      strip={<LostTimeStrip {...report} />}
+    >
+      <ProfitChart bars={bars} currency={filter.currency} />
+    </ProfitCard>
   );
 });
 

@@ -16,6 +16,7 @@ import { useReports } from '../hooks/useReports';
 
 export function ReportsScreen() {
   const vm = useReports();
+  const { choice, choose } = vm;
   const report = vm.query.data;
   const { dayCount = 0, incompleteCount = 0 } = report?.totals ?? {};
 
@@ -26,8 +27,8 @@ export function ReportsScreen() {
           title="Reports"
           action={
             <CrewPicker
-              crewIds={vm.choice.crewIds}
-              onChange={crewIds => vm.choose({ crewIds })}
+              crewIds={choice.crewIds}
+              onChange={crewIds => choose({ crewIds })}
             />
           }
         />

@@ -15,12 +15,18 @@ import { IncomeSheet } from './IncomeSheet';
 import { LivePreview } from './LivePreview';
 import { LostTimeSheet } from './LostTimeSheet';
 import { RevenueRateField } from './RevenueRateField';
+import { createSlots } from '../../../shared/ui/slots';
+import { useIsDrawn } from '../../../shared/ui/hooks/useIsDrawn';
 
 const SHEETS = {
   changes: ChangesSheet,
   lostTime: LostTimeSheet,
   income: IncomeSheet,
 };
+
+const [Slots, Slot] = createSlots<
+  'header' | 'production' | 'date' | 'hours' | 'rest' | 'extras' | 'buttons'
+>();
 
 interface Props {
   vm: DayFormViewModel;
@@ -46,6 +52,7 @@ export function DayFormView({
   notice,
 }: Props) {
   const { values, bind, reading, subject, isCorrection } = vm;
+  const isDrawn = useIsDrawn();
   const [extra, setExtra] = useState<Extra | null>(null);
   const ExtraSheet = extra && SHEETS[extra];
 
@@ -63,49 +70,74 @@ export function DayFormView({
     }
   }, [subject, firstSubject]);
 
-  return (
-    <Screen
-      header={
-        <>
-          {header}
-          <LivePreview reading={reading} />
-        </>
-      }
-      buttons={buttons}
-      sheet={
-        ExtraSheet && <ExtraSheet vm={vm} onClose={() => setExtra(null)} />
-      }
-    >
-      <ScreenScroll>
-        <FigureField
-          ref={production}
-          label="Production"
-          suffix={vm.plan.unit}
-          hint={vm.productionWarning}
-          isLarge
-          autoFocus={!isCorrection}
-          onSubmit={onSubmit}
-          {...bind('production')}
-        />
-        <FieldPair>
-          <DateField
-            label="Date"
-            value={values.date}
-            problem={reading.problems.date}
-            onChange={onDateChange ?? (date => vm.update({ date }))}
-          />
-          <FigureField
-            label="Hours worked"
-            suffix="h"
-            {...bind('hoursWorked')}
-            problem={reading.problems.hoursWorked ?? tooFewHours}
-          />
-        </FieldPair>
+  const slots = {
+    header: (
+      <>
+        {header}
+        <LivePreview reading={reading} />
+      </>
+    ),
+    production: (
+      <FigureField
+        ref={production}
+        label="Production"
+        suffix={vm.plan.unit}
+        hint={vm.productionWarning}
+        isLarge
+        autoFocus={!isCorrection}
+        onSubmit={onSubmit}
+        {...bind('production')}
+      />
+    ),
+    date: (
+      <DateField
+        label="Date"
+        value={values.date}
+        problem={reading.problems.date}
+        onChange={onDateChange ?? (date => vm.update({ date }))}
+      />
+    ),
+    hours: (
+      <FigureField
+        label="Hours worked"
+        suffix="h"
+        {...bind('hoursWorked')}
+        problem={reading.problems.hoursWorked ?? tooFewHours}
+      />
+    ),
+    rest: (
+      <>
         {notice}
         {isCorrection && <RevenueRateField vm={vm} />}
         <NoteField {...bind('note')} />
-        <ExtraRows vm={vm} crewChangedAt={crewChangedAt} onOpen={setExtra} />
-      </ScreenScroll>
-    </Screen>
+      </>
+    ),
+    extras: (
+      <ExtraRows vm={vm} crewChangedAt={crewChangedAt} onOpen={setExtra} />
+    ),
+    buttons,
+  };
+
+  return (
+    <Slots value={slots}>
+      <Screen
+        header={<Slot name="header" />}
+        buttons={<Slot name="buttons" />}
+        sheet={
+          ExtraSheet && <ExtraSheet vm={vm} onClose={() => setExtra(null)} />
+        }
+      >
+        <ScreenScroll>
+          <Slot name="production" />
+          <FieldPair>
+            <Slot name="date" />
+            <Slot name="hours" />
+          </FieldPair>
+          <Slot name="rest" />
+          {/* At first the keyboard covers these. */}
+          {isDrawn && <Slot name="extras" />}
+        </ScreenScroll>
+      </Screen>
+    </Slots>
   );
 }

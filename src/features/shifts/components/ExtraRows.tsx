@@ -13,6 +13,7 @@ import {
 } from '../domain/describeExtras';
 import type { DayReading } from '../domain/readDayForm';
 import type { DayFormViewModel } from '../hooks/useDayForm';
+import { createSlots } from '../../../shared/ui/slots';
 
 export const EXTRAS = {
   changes: {
@@ -39,6 +40,8 @@ export const EXTRAS = {
 
 export type Extra = keyof typeof EXTRAS;
 
+const [Slots, Slot] = createSlots<Extra>();
+
 interface Props {
   vm: DayFormViewModel;
   crewChangedAt: string | undefined;
@@ -53,23 +56,31 @@ export function ExtraRows({
   const isLate =
     crewChangedAt !== undefined &&
     toLocalDate(new Date(crewChangedAt)) > values.date;
+  const row = (extra: Extra) => (
+    <ExtraRow
+      extra={extra}
+      summary={
+        reading.preview ? EXTRAS[extra].summarise(reading.preview, plan) : ''
+      }
+      isValid={EXTRAS[extra].isValid(reading)}
+      isLate={isLate && extra === 'changes'}
+      onOpen={onOpen}
+    />
+  );
   return (
-    <Section>
-      {(Object.keys(EXTRAS) as Extra[]).map(extra => (
-        <ExtraRow
-          key={extra}
-          extra={extra}
-          summary={
-            reading.preview
-              ? EXTRAS[extra].summarise(reading.preview, plan)
-              : ''
-          }
-          isValid={EXTRAS[extra].isValid(reading)}
-          isLate={isLate && extra === 'changes'}
-          onOpen={onOpen}
-        />
-      ))}
-    </Section>
+    <Slots
+      value={{
+        changes: row('changes'),
+        lostTime: row('lostTime'),
+        income: row('income'),
+      }}
+    >
+      <Section>
+        <Slot name="changes" />
+        <Slot name="lostTime" />
+        <Slot name="income" />
+      </Section>
+    </Slots>
   );
 }
 

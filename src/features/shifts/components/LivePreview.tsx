@@ -2,21 +2,19 @@ import { useWindowDimensions } from 'react-native';
 import type { DayResult } from '../../../shared/domain/day';
 import { describeVerdict } from '../../../shared/domain/describeDay';
 import { format } from '../../../shared/domain/format';
+import { Card, StatusStrip } from '../../../shared/ui/components/Card';
 import {
-  Card,
-  CardBody,
-  StatusStrip,
-} from '../../../shared/ui/components/Card';
-import {
-  DayResultCard,
+  MovedTarget,
   toneOfVerdict,
-} from '../../../shared/ui/components/DayResultCard';
+  VerdictStrip,
+} from '../../../shared/ui/components/DayVerdict';
 import { Meter } from '../../../shared/ui/components/Meter';
-import { Profit, ProfitSummary } from '../../../shared/ui/components/Profit';
+import { Profit } from '../../../shared/ui/components/Profit';
 import { Text } from '../../../shared/ui/components/Text';
 import { useAnnouncement } from '../../../shared/ui/hooks/useAnnouncement';
 import { useKeyboardHeight } from '../../../shared/ui/hooks/useKeyboardHeight';
 import type { DayReading } from '../domain/readDayForm';
+import { ProfitCard } from '../../../shared/ui/components/ProfitCard';
 
 // Room for the header, the whole card, one field with its message, and Save.
 const HEIGHT_FOR_CARD = 470;
@@ -39,29 +37,21 @@ export function LivePreview({ reading }: Props) {
       : undefined,
   );
 
-  if (isCramped) {
-    return <LiveStrip reading={reading} />;
-  }
-  if (day) {
-    return (
-      <DayResultCard day={day}>
-        <TargetMeter day={day} />
-      </DayResultCard>
-    );
-  }
-  return (
-    <Card>
-      <CardBody>
-        <ProfitSummary
-          label="Profit"
-          amounts={null}
-          currency=""
-          isIncomplete={reading.preview?.isIncomplete ?? false}
-        />
-        <Meter fraction={0} colour="profit" peg={PEG} />
-      </CardBody>
-      <TargetStrip day={reading.preview} />
-    </Card>
+  return isCramped ? (
+    <LiveStrip reading={reading} />
+  ) : (
+    <ProfitCard
+      label="Profit"
+      amounts={day}
+      currency={day?.currency ?? ''}
+      isIncomplete={reading.preview?.isIncomplete ?? false}
+      strip={
+        day ? <VerdictStrip day={day} /> : <TargetStrip day={reading.preview} />
+      }
+    >
+      <TargetMeter day={day} />
+      {day && <MovedTarget day={day} />}
+    </ProfitCard>
   );
 }
 
@@ -104,7 +94,10 @@ function TargetStrip({ day }: { day: DayResult | null }) {
   );
 }
 
-function TargetMeter({ day }: { day: DayResult }) {
+function TargetMeter({ day }: { day: DayResult | null }) {
+  if (!day) {
+    return <Meter fraction={0} colour="profit" peg={PEG} />;
+  }
   if (day.breakEvenUnits === null) {
     return <Meter fraction={0} colour="loss" />;
   }

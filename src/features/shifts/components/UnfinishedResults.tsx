@@ -3,10 +3,9 @@ import type { Store } from '../../../shared/application/ports/Store';
 import { formatDay } from '../../../shared/domain/dates';
 import { Notice } from '../../../shared/ui/components/Notice';
 import { useAppNavigation } from '../../../shared/ui/hooks/useAppNavigation';
-import { useStartingData } from '../../../shared/ui/hooks/useQuery';
+import { useQuery } from '../../../shared/ui/hooks/useQuery';
 import { useToday } from '../../../shared/ui/hooks/useToday';
 import { listUnfinished, loadDrafts } from '../application/drafts';
-import { useEffect } from 'react';
 
 async function loadUnfinished(store: Store) {
   const unfinished = listUnfinished(await loadDrafts(store));
@@ -24,10 +23,8 @@ async function loadUnfinished(store: Store) {
 /** The way back to results that were half typed when the app was closed. */
 export function UnfinishedResults() {
   const today = useToday();
-  const { navigate, addListener } = useAppNavigation();
-  const { data = [], retry } = useStartingData(loadUnfinished);
-  // A draft is not a write that screens hear of, so look again on each return.
-  useEffect(() => addListener('focus', retry), [addListener, retry]);
+  const { navigate } = useAppNavigation();
+  const { data = [] } = useQuery(loadUnfinished);
 
   return data.map(({ crewId, date, name }) => (
     <Notice

@@ -2,14 +2,16 @@ import Big from 'big.js';
 import { costDay, fixedCostOfShift } from '../../../shared/domain/costing';
 import { type LocalDate, readShiftDate } from '../../../shared/domain/dates';
 import {
+  DayLine,
   type DayResult,
+  DaySnapshot,
   type Income,
   plannedLines,
 } from '../../../shared/domain/day';
 import { type Decimal, toCents } from '../../../shared/domain/exact';
 import { AMOUNT_TOO_LARGE, readFigure } from '../../../shared/domain/figures';
 import { format } from '../../../shared/domain/format';
-import { MAX_AMOUNT } from '../../../shared/domain/limits';
+import { isPastMaxAmount } from '../../../shared/domain/limits';
 import {
   demand,
   type Problems,
@@ -38,10 +40,22 @@ type Figures = Record<
   Decimal
 >;
 
+type DayLines = Pick<DaySnapshot, 'lines' | 'plannedFixedCost'>;
+
+/** Apart from readDayForm, so that a form need not repeat it on each keystroke. */
+export function readDayLines(plan: DayPlan, changedLines: DayLine[]): DayLines {
+  const lines = linesOfDay(plan, changedLines.map(adoptLatePrice));
+  return {
+    lines,
+    plannedFixedCost: fixedCostOfShift(plannedLines(lines), plan.shiftHours),
+  };
+}
+
 export function readDayForm(
   plan: DayPlan,
   form: DayForm,
   today: LocalDate,
+  lines = readDayLines(plan, form.changedLines),
 ): DayReading {
   const production = readFigure(form.production, 'production', plan.unit);
   const isNoWork = form.isNoWork && production.value === '0';
@@ -75,12 +89,10 @@ export function readDayForm(
         note: rest.value?.note ?? '',
         lostReason: hasLostTime ? form.lostReason : null,
       },
-      figures.value,
-      income,
+      { ...figures.value, ...lines, income },
     );
   const isTooLarge =
-    worked !== null &&
-    (worked.revenue > MAX_AMOUNT || worked.totalCost > MAX_AMOUNT);
+    worked !== null && [worked.revenue, worked.totalCost].some(isPastMaxAmount);
   const preview = isTooLarge ? null : worked;
 
   return {
@@ -145,18 +157,20 @@ function readIncome(rows: IncomeRow[], currency: string) {
 function workOut(
   plan: DayPlan,
   form: DayForm,
-  { production, hoursWorked, ...terms }: Figures,
-  income: Income[],
+  {
+    production,
+    hoursWorked,
+    ...terms
+  }: Figures & DayLines & { income: Income[] },
 ): DayResult {
   const { crewId, operationName, unit, currency, shiftHours } = plan;
   const { date, note, lostReason, isNoWork } = form;
-  const lines = linesOfDay(plan, form.changedLines.map(adoptLatePrice));
-  const plannedFixedCost = fixedCostOfShift(plannedLines(lines), shiftHours);
+
   const work = {
     production,
     hoursWorked,
     isNoWork,
-    snapshot: { ...terms, shiftHours, plannedFixedCost, lines, income },
+    snapshot: { ...terms, shiftHours },
   };
   return {
     crewId,

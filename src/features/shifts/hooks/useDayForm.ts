@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { type LocalDate } from '../../../shared/domain/dates';
 import type { DaySummary, ShiftDay } from '../../../shared/domain/day';
 import { format } from '../../../shared/domain/format';
@@ -23,7 +24,11 @@ import {
   toDayForm,
 } from '../domain/dayForm';
 import type { DayPlan } from '../domain/dayPlan';
-import { type DayReading, readDayForm } from '../domain/readDayForm';
+import {
+  type DayReading,
+  readDayForm,
+  readDayLines,
+} from '../domain/readDayForm';
 import { queryProduction } from '../domain/unusualProduction';
 import { useConfirmReplace } from './useConfirmReplace';
 import { useKeptDraft } from './useKeptDraft';
@@ -88,7 +93,12 @@ export function useDayForm({
   const draft = toDraft(values, untouched);
   const dropDraft = useKeptDraft(subject, keyOn(values.date), draft);
   const leave = useLeaveGuard(draft !== null, dropDraft);
-  const reading = readDayForm(plan, values, today);
+  const { changedLines } = values;
+  const lines = useMemo(
+    () => readDayLines(plan, changedLines),
+    [plan, changedLines],
+  );
+  const reading = readDayForm(plan, values, today, lines);
   const { existingDay, median } = useOtherDays(
     plan.crewId,
     values.date,

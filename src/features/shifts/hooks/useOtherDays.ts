@@ -1,7 +1,7 @@
 import type { Store } from '../../../shared/application/ports/Store';
 import { type LocalDate, dayOf } from '../../../shared/domain/dates';
 import type { DaySummary } from '../../../shared/domain/day';
-import { useQuery } from '../../../shared/ui/hooks/useQuery';
+import { useStartingData } from '../../../shared/ui/hooks/useQuery';
 import { RECENT_DAYS, medianProduction } from '../domain/unusualProduction';
 
 async function loadOtherDays(
@@ -28,6 +28,11 @@ export function useOtherDays(
   date: LocalDate,
   ownId: string | undefined,
 ) {
-  const { data, isCurrent } = useQuery(loadOtherDays, crewId, date, ownId);
+  const { data, isCurrent } = useStartingData(
+    loadOtherDays,
+    crewId,
+    date,
+    ownId,
+  );
   return (isCurrent && data) || { existingDay: undefined, median: null };
 }

@@ -14,6 +14,8 @@ import { type Drafts, loadDrafts } from '../application/drafts';
 import { loadRound } from '../application/loadRound';
 import { planOfCrew } from '../domain/dayPlan';
 import { type DayFormViewModel, useDayForm } from './useDayForm';
+import { useStableCallback } from '../../../shared/ui/hooks/useStableCallback';
+import { useReadAhead } from '../../../shared/ui/hooks/useReadAhead';
 
 /** The crews that lacked a result on the date when the walk began. */
 export interface Walk {
@@ -42,6 +44,10 @@ async function loadWalk(store: Store, date: LocalDate): Promise<Walk> {
     loadDrafts(store),
   ]);
   return { date, crews: round.filter(entry => !entry.hasResult), drafts };
+}
+
+export function useWalkAhead(): void {
+  useReadAhead(loadWalk, useToday());
 }
 
 export function useTodaysWalk(): Query<Walk> {
@@ -114,12 +120,12 @@ export function useWalkStep(
     isLast,
     moveOn,
 
-    async skip() {
+    skip: useStableCallback(async () => {
       if (!model.isChanged || (await confirm(DISCARD_CHANGES))) {
         model.dropDraft();
         moveOn();
       }
-    },
+    }),
 
     changeDate: date => walk.rebuild(date, model),
   };

@@ -10,6 +10,7 @@ import { RADIUS, themedStyles, usePalette } from '../theme';
 import { IconButton } from './Button';
 import { TotalProfit } from './Profit';
 import { Text } from './Text';
+import { useIsDrawn } from '../hooks/useIsDrawn';
 
 const HEIGHT = 100;
 const LEAST_BAR = 2;
@@ -39,6 +40,7 @@ export function ProfitChart({
 }) {
   const styles = useStyles();
   const [chosenTitle, setChosenTitle] = useState<string>();
+  const isDrawn = useIsDrawn();
   const index = bars.findIndex(bar => bar.title === chosenTitle);
   const chosen = bars[index];
   useAnnouncement(chosen && describe(chosen, currency));
@@ -48,17 +50,18 @@ export function ProfitChart({
       <View>
         <Bars bars={bars} chosen={chosen} />
         <View style={[StyleSheet.absoluteFill, styles.row]}>
-          {bars.map(bar => (
-            <Pressable
-              key={bar.title}
-              role="button"
-              aria-label={describe(bar, currency)}
-              onPress={() =>
-                setChosenTitle(bar === chosen ? undefined : bar.title)
-              }
-              style={styles.slot}
-            />
-          ))}
+          {isDrawn &&
+            bars.map(bar => (
+              <Pressable
+                key={bar.title}
+                role="button"
+                aria-label={describe(bar, currency)}
+                onPress={() =>
+                  setChosenTitle(bar === chosen ? undefined : bar.title)
+                }
+                style={styles.slot}
+              />
+            ))}
         </View>
       </View>
       <Ticks bars={bars} />

@@ -4,6 +4,8 @@ import type { Navigation } from '../routes';
 import { useAppNavigation } from './useAppNavigation';
 import { DISCARD_CHANGES, useConfirm } from './useConfirm';
 
+const goBack = (to: Navigation) => to.goBack();
+
 /**
  * Asks before any way of going back drops a changed form. The function it
  * returns leaves without asking, for when the form has been saved.
@@ -22,7 +24,7 @@ export function useLeaveGuard(isChanged: boolean, onDiscard?: () => void) {
     }
   });
 
-  return (go: (to: Navigation) => void = to => to.goBack()) => {
+  return (go = goBack) => {
     released.current = true;
     go(navigation);
   };

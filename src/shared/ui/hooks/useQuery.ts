@@ -18,15 +18,15 @@ interface Answer<T> {
   error?: unknown;
 }
 
-function useAnswer<T>(lookup: Lookup<T>, isRemembered: boolean): Query<T> {
+function useAnswer<T>(lookup: Lookup<T>): Query<T> {
   const [answer, setAnswer] = useState<Answer<T>>(() => {
-    const data = isRemembered ? lookup.peek() : undefined;
+    const data = lookup.peek();
     return data === undefined ? {} : { lookup, data };
   });
   const newest = useRef<Promise<T>>(null);
 
   const ask = useCallback(async () => {
-    const asked = isRemembered ? lookup.read() : lookup.readAfresh();
+    const asked = lookup.read();
     newest.current = asked;
     const next: Answer<T> = await asked.then(
       data => ({ lookup, data }),
@@ -37,7 +37,7 @@ function useAnswer<T>(lookup: Lookup<T>, isRemembered: boolean): Query<T> {
         last.lookup === lookup && last.data === next.data ? last : next,
       );
     }
-  }, [lookup, isRemembered]);
+  }, [lookup]);
 
   return {
     data: answer.data,
@@ -56,7 +56,7 @@ export function useQuery<Args extends unknown[], T>(
   ...args: Args
 ): Query<T> {
   const { lookup, subscribe } = useSession();
-  const query = useAnswer(lookup(load, ...args), true);
+  const query = useAnswer(lookup(load, ...args));
   const ask = query.retry;
   useFocusEffect(
     useCallback(() => {
@@ -72,7 +72,7 @@ export function useStartingData<Args extends unknown[], T>(
   load: Load<Args, T>,
   ...args: Args
 ): Query<T> {
-  const query = useAnswer(useSession().lookup(load, ...args), false);
+  const query = useAnswer(useSession().lookup(load, ...args));
   const ask = query.retry;
   useEffect(() => {
     ask();

@@ -6,7 +6,7 @@ import { useSession } from './useSession';
 /** By then a screen has slid in and drawn its own data. */
 export const AT_REST_MS = 400;
 
-/** Reads what the next screen will ask useQuery for, so that it opens complete. */
+/** Reads what the next screen will ask for, so that it opens complete. */
 export function useReadAhead<Args extends unknown[]>(
   load: Load<Args, unknown>,
   ...args: Args

@@ -14,9 +14,8 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { COLUMN, themedStyles } from '../../theme';
 import { IconButton } from '../Button';
-import { Footer } from './Footer';
 import { Titles } from './Header';
-import { PanelPartsContext, SheetPanel } from './SheetPanel';
+import { PanelSlots, SheetPanel } from './SheetPanel';
 import { IsClosingContext } from './SheetSlot';
 import { Toasts } from './Toasts';
 
@@ -62,7 +61,6 @@ export function Sheet({
       <IconButton label="Close" icon={X} onPress={close} />
     </View>
   );
-  const footer = <Footer status={status}>{buttons}</Footer>;
 
   return (
     <View
@@ -79,13 +77,13 @@ export function Sheet({
         onPress={close}
         style={[StyleSheet.absoluteFill, !isClosing && styles.scrim]}
       />
-      <PanelPartsContext value={{ header, content: children, footer }}>
+      <PanelSlots value={{ header, content: children, status, buttons }}>
         <SheetPanel
           isDraggable={!hasUnsavedText}
           onOpened={reportOpened}
           onDraggedAway={close}
         />
-      </PanelPartsContext>
+      </PanelSlots>
       {!isClosing && <Toasts top={top} />}
     </View>
   );

@@ -2,34 +2,24 @@ import BottomSheet, {
   BottomSheetScrollView,
   BottomSheetTextInput,
 } from '@gorhom/bottom-sheet';
-import {
-  memo,
-  type ReactNode,
-  useContext,
-  useEffect,
-  useRef,
-  useState,
-} from 'react';
+import { memo, useContext, useEffect, useRef, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeepInViewContext, useFieldInView } from '../../hooks/useFieldInView';
-import { requiredContext } from '../../requiredContext';
 import { COLUMN, themedStyles } from '../../theme';
 import { type InputComponent, InputContext } from '../form/InputField';
 import { IsClosingContext, SLIDE_MS } from './SheetSlot';
+import { createSlots } from '../../slots';
+import { Footer } from './Footer';
 
 const HANDLE_HEIGHT = 16;
 const SLIDE = { duration: SLIDE_MS };
 
 type PartName = 'header' | 'content' | 'footer';
 
-/** The parts bypass the library's components, which are slow to redraw on each keystroke. */
-export const [PanelPartsContext, usePanelParts] =
-  requiredContext<Record<PartName, ReactNode>>('PanelParts');
-
-function Part({ name }: { name: PartName }) {
-  return usePanelParts()[name];
-}
+export const [PanelSlots, PanelSlot] = createSlots<
+  'header' | 'content' | 'status' | 'buttons'
+>();
 
 interface Props {
   isDraggable: boolean;
@@ -85,7 +75,7 @@ export const SheetPanel = memo(function SlidingPanel({
       onClose={onDraggedAway}
     >
       <View onLayout={measure('header')}>
-        <Part name="header" />
+        <PanelSlot name="header" />
       </View>
       <View style={styles.window}>
         <BottomSheetScrollView {...scrollProps}>
@@ -96,14 +86,16 @@ export const SheetPanel = memo(function SlidingPanel({
           >
             <InputContext value={BottomSheetTextInput as InputComponent}>
               <KeepInViewContext value={keepInView}>
-                <Part name="content" />
+                <PanelSlot name="content" />
               </KeepInViewContext>
             </InputContext>
           </View>
         </BottomSheetScrollView>
       </View>
       <View onLayout={measure('footer')}>
-        <Part name="footer" />
+        <Footer status={<PanelSlot name="status" />}>
+          <PanelSlot name="buttons" />
+        </Footer>
       </View>
     </BottomSheet>
   );

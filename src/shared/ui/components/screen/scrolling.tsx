@@ -35,6 +35,8 @@ export function ScreenList<Item>(props: FlatListProps<Item>) {
     <FlatList
       keyboardShouldPersistTaps="handled"
       windowSize={7}
+      // Small batches leave room for a tap between them.
+      maxToRenderPerBatch={2}
       contentContainerStyle={styles.content}
       {...props}
     />
