@@ -24,7 +24,8 @@ export default defineConfig({
   },
   // The development server, so that React's warnings count as console errors.
   webServer: {
-    command: `npm run dev -- --mode test --port ${port} --strictPort`,
+    // With an old cache, Vite meets a new import only in the middle of a flow.
+    command: `npm run dev -- --mode test --force --port ${port} --strictPort`,
     port,
   },
 });

@@ -1,4 +1,4 @@
-import { enterShift, makeDatabaseNewer } from './support/steps';
+import { enterShift, runSql } from './support/steps';
 import { expect, setClock, test } from './support/test';
 
 async function exportAllTime(phone) {
@@ -94,7 +94,7 @@ test('the recovery screen restores, and weeks later Crews asks for a new backup'
 }) => {
   const backup = await backUpTheSample(phone);
   await phone.open();
-  await makeDatabaseNewer(phone, 'levelpeg');
+  await runSql(phone, 'PRAGMA user_version = 99');
   await setClock(page, '2027-02-01T17:00Z');
   await page.goto('/');
   await restore(phone, backup);

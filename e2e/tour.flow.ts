@@ -3,10 +3,11 @@ import type { Phone } from './support/phone';
 import {
   closeSheet,
   createCrew,
-  makeDatabaseNewer,
+  holdLongWork,
+  runSql,
   saveDay,
 } from './support/steps';
-import { test } from './support/test';
+import { expect, test } from './support/test';
 
 const VIEWS = [
   { colorScheme: 'light', width: 390, height: 844 },
@@ -138,6 +139,24 @@ async function visitReports(phone: Phone, look) {
   await phone.tap('Done');
 }
 
+async function visitLongWork(phone: Phone, look) {
+  for (const [tab, button, name, label] of [
+    ['Reports', 'Export cost lines', 'exporting', 'Writing the file'],
+    ['Settings', 'Back up', 'backing-up', 'Checking every day'],
+  ]) {
+    await phone.tab(tab);
+    const finish = await holdLongWork(phone);
+    await phone.tap(button);
+    await expect(phone.control('progressbar', label)).toHaveAttribute(
+      'aria-valuenow',
+      /^[1-9]\d$/,
+    );
+    await look(name, label);
+    await finish();
+    await phone.doesNotSee(label);
+  }
+}
+
 async function visitSettings(phone: Phone, look) {
   await phone.tab('Settings');
   await look('settings', 'CSV format');
@@ -199,6 +218,18 @@ async function visitExtremes(phone: Phone, look) {
   await look('extreme-report-crews', name);
 }
 
+async function visitFaults(phone: Phone, look) {
+  await runSql(phone, "UPDATE day_snapshots SET snapshot = 'x'");
+  await phone.tap(/day on target/, /in 10 h/);
+  await look('unreadable-day', "This day's lines cannot be read");
+  await runSql(phone, 'ALTER TABLE resources RENAME TO mislaid');
+  await phone.tap('Enter this day again');
+  await look('failed-read', 'Could not load this');
+  await runSql(phone, 'PRAGMA user_version = 99');
+  await phone.page.reload();
+  await look('recovery', 'Levelpeg cannot open your data');
+}
+
 for (const view of VIEWS) {
   const { colorScheme, width, height, hasLargeText } = view;
   const label = `${colorScheme}-${width}${hasLargeText ? '-large-text' : ''}`;
@@ -226,14 +257,13 @@ for (const view of VIEWS) {
         visitACrew,
         visitSetUp,
         visitReports,
+        visitLongWork,
         visitSettings,
         visitExtremes,
+        visitFaults,
       ]) {
         await visit(phone, look);
       }
-      await makeDatabaseNewer(phone, 'levelpeg-sample-site');
-      await page.goto('/?sample=site');
-      await look('recovery', 'Levelpeg cannot open your data');
     });
   });
 }

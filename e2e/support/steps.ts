@@ -88,38 +88,31 @@ export function sumColumn(rows, column) {
   );
 }
 
-/** Marks the stored database as a far later format, behind the app's back. */
-export async function makeDatabaseNewer({ page }: Phone, area: string) {
-  await page.route('**/blank', route =>
-    route.fulfill({
-      contentType: 'text/html',
-      body: '<link rel="icon" href="data:,">',
-    }),
-  );
-  await page.goto('/blank');
-  await expect(() =>
-    page.evaluate(async name => {
-      const POOL_HEADER = 4096;
-      const USER_VERSION_LOW_BYTE = 63;
-      const pool = await (
-        await navigator.storage.getDirectory()
-      ).getDirectoryHandle(name);
-      for await (const handle of (
-        await pool.getDirectoryHandle('.opaque')
-      ).values()) {
-        if (
-          (await (await handle.getFile()).slice(0, 13).text()) ===
-          '/levelpeg.db\0'
-        ) {
-          const file = await handle.createWritable({ keepExistingData: true });
-          await file.write({
-            type: 'write',
-            position: POOL_HEADER + USER_VERSION_LOW_BYTE,
-            data: new Uint8Array([99]),
-          });
-          await file.close();
-        }
+/** Changes the database behind the app's back. */
+export async function runSql({ page }: Phone, sql: string) {
+  await page.evaluate(async statement => {
+    const { callWorker } = await import('/standIns/callWorker.ts');
+    await callWorker('execute', '/levelpeg.db', statement, []);
+  }, sql);
+}
+
+/** Holds long work up after its first window of days. Resolves to the function that lets it go on. */
+export async function holdLongWork({ page }: Phone) {
+  await page.evaluate(() => {
+    const { postMessage } = Worker.prototype;
+    let windows = 0;
+    const released = new Promise(resolve => (globalThis.release = resolve));
+    Worker.prototype.postMessage = async function (call) {
+      if (/snapshot/.test(call.args[1]) && ++windows > 1) {
+        Worker.prototype.postMessage = postMessage;
+        await released;
       }
-    }, area),
-  ).toPass();
+      postMessage.call(this, call);
+    };
+  });
+  return () =>
+    Promise.all([
+      page.waitForEvent('download'),
+      page.evaluate(() => globalThis.release()),
+    ]);
 }
