@@ -13,9 +13,9 @@ import { SettingsScreen } from '../../features/settings';
 import { Icon } from '../../shared/ui/components/Icon';
 import { Text } from '../../shared/ui/components/Text';
 import { Touch } from '../../shared/ui/components/Touch';
+import { AT_REST_MS } from '../../shared/ui/hooks/useReadAhead';
 import { COLUMN, themedStyles } from '../../shared/ui/theme';
 import { tabScreenLayout } from './screenLayouts';
-import { AT_REST_MS } from '../../shared/ui/hooks/useReadAhead';
 
 const TABS = [
   { name: 'Crews', icon: HardHat, screen: CrewsScreen },

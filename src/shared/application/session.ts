@@ -1,8 +1,8 @@
 import { differs } from '../domain/collections';
 import type { Settings } from '../domain/settings';
-import { afterWrites } from './afterWrites';
 import { type Reader, createLookups } from './lookups';
 import type { Store } from './ports/Store';
+import { watchWrites } from './watchWrites';
 
 /** An open store that tells screens when anything was written. */
 export interface Session {
@@ -33,7 +33,8 @@ export async function startSession(store: Store): Promise<Session> {
 
   return {
     store: {
-      ...afterWrites(store, announce),
+      // Forgetting at the start too makes a read wait its turn behind the write.
+      ...watchWrites(store, { onStart: forget, onWritten: announce }),
       // A draft changes on each keystroke, so it outdates answers but reloads no screen.
       setDraft(key, text) {
         forget();

@@ -3,7 +3,6 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { format } from 'date-fns/format';
 import { formatISO } from 'date-fns/formatISO';
-import { isExists } from 'date-fns/isExists';
 import { startOfWeek } from 'date-fns/startOfWeek';
 import { EARLIEST_DATE } from './limits';
 import { demand, type Reading } from './reading';
@@ -38,7 +37,7 @@ export function atNoon(date: LocalDate): Date {
 }
 
 export function isLocalDate(text: string): boolean {
-  return /^\d{4}-\d\d-\d\d$/.test(text) && isExists(...partsOf(text));
+  return /^\d{4}-\d\d-\d\d$/.test(text) && toLocalDate(atNoon(text)) === text;
 }
 
 export function plusDays(date: LocalDate, days: number): LocalDate {

@@ -67,3 +67,38 @@ test('a long list keeps its length after a write, and starts short for a new ran
   await fill({ From: daysAgo(6) });
   expect(screen.getAllByText(/^Note \d/)).toHaveLength(5);
 });
+
+test.each([[['Enter shift result']], [['Back', "Enter today's results"]]])(
+  'a line put back after %j counts in the day',
+  async path => {
+    const { store } = await renderApp({ plans: [north] });
+    // This clock stands still while a slow machine renders, so Undo does not lapse.
+    jest.useFakeTimers({
+      advanceTimers: 1,
+      doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
+    });
+    await tap(/Kerb north/, /^Excavator/, 'Remove', ...path, 'Undo');
+    await fill({ Production: '50' });
+    await tap('Save');
+    jest.useRealTimers();
+    expect(await store.listDays({})).toMatchObject([{ fixedCost: 240000n }]);
+  },
+);
+
+test('an export holds a day that the report on show has yet to load', async () => {
+  const { exporter } = await renderApp({
+    plans: [north],
+    days: [dayOn(daysAgo(1))],
+  });
+  await press('tab', 'Reports');
+  await press('radio', 'All time');
+  await press('tab', 'Crews');
+  await tap(/Kerb north/, 'Enter shift result');
+  await fill({ Date: daysAgo(9), Production: '90' });
+  await tap('Save', 'Back');
+
+  fireEvent.press(screen.getByRole('tab', { name: 'Reports' }));
+  fireEvent.press(button('Export CSV'));
+  await settle();
+  expect(exporter.files[0].text).toContain(daysAgo(9));
+});

@@ -1,11 +1,10 @@
 import { loadPlan } from '../../../shared/application/loadPlans';
 import type { Store } from '../../../shared/application/ports/Store';
-import { costCrew, type CrewTotals } from '../../../shared/domain/costing';
+import { costCrew } from '../../../shared/domain/costing';
 import type { CrewPlan } from '../../../shared/domain/crew';
+import { CostedCrew } from '../domain/describeTargets';
 
-export interface CostedPlan extends CrewPlan {
-  totals: CrewTotals;
-}
+export type CostedPlan = CrewPlan & CostedCrew;
 
 export function costPlan(plan: CrewPlan): CostedPlan {
   return { ...plan, totals: costCrew(plan.crew, plan.resources) };

@@ -6,9 +6,9 @@ import { type Query, useQuery } from '../../../shared/ui/hooks/useQuery';
 import { useStableCallback } from '../../../shared/ui/hooks/useStableCallback';
 import { useToast } from '../../../shared/ui/hooks/useToast';
 import { useHistoryAhead } from '../../history';
+import { type CostedPlan, loadCostedPlan } from '../application/loadCostedPlan';
 import { CREW_IS_FULL } from '../application/saveLines';
 import { useRemoveResource } from './useRemoveResource';
-import { type CostedPlan, loadCostedPlan } from '../application/loadCostedPlan';
 
 /** The lines that the sheet goes through: none to add one, several to price them. */
 export interface SheetJob {

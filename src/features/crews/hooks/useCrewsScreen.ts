@@ -1,15 +1,15 @@
 import { formatDate } from '../../../shared/domain/dates';
 import { useAction } from '../../../shared/ui/hooks/useAction';
+import { useAppNavigation } from '../../../shared/ui/hooks/useAppNavigation';
 import { type Query, useQuery } from '../../../shared/ui/hooks/useQuery';
 import { useSession, useSettings } from '../../../shared/ui/hooks/useSession';
 import { useToast } from '../../../shared/ui/hooks/useToast';
 import { useToday } from '../../../shared/ui/hooks/useToday';
 import { useServices } from '../../../shared/ui/services';
 import { useWalkAhead } from '../../shifts';
+import { loadCostedPlan } from '../application/loadCostedPlan';
 import { loadToday, type Today } from '../application/loadToday';
 import { writeTargets } from '../domain/describeTargets';
-import { useAppNavigation } from '../../../shared/ui/hooks/useAppNavigation';
-import { loadCostedPlan } from '../application/loadCostedPlan';
 
 export interface CrewsViewModel {
   query: Query<Today>;

@@ -4,12 +4,12 @@ import { isPastMaxAmount } from '../../../shared/domain/limits';
 import { useAction } from '../../../shared/ui/hooks/useAction';
 import { useStore } from '../../../shared/ui/hooks/useSession';
 import { type LineEditor, useLineEditor } from '../../lines';
+import type { CostedPlan } from '../application/loadCostedPlan';
 import { saveLine } from '../application/saveLines';
 import { describeImpact, type Impact } from '../domain/describeTargets';
 import type { SheetJob } from './useCrewDetail';
 import { useRateOffer } from './useRateOffer';
 import { useRemoveResource } from './useRemoveResource';
-import type { CostedPlan } from '../application/loadCostedPlan';
 
 export interface ResourceSheetViewModel {
   editor: LineEditor;

@@ -16,7 +16,9 @@ import {
 import { SectionHeading } from '../../../shared/ui/components/Section';
 import { Text } from '../../../shared/ui/components/Text';
 import { useAppNavigation } from '../../../shared/ui/hooks/useAppNavigation';
+import { useIsDrawn } from '../../../shared/ui/hooks/useIsDrawn';
 import type { ScreenProps } from '../../../shared/ui/routes';
+import type { CostedPlan } from '../application/loadCostedPlan';
 import { ResourceRow } from '../components/ResourceRow';
 import { ResourceSheet } from '../components/ResourceSheet';
 import { TargetsHero } from '../components/TargetsHero';
@@ -25,8 +27,6 @@ import {
   type CrewDetailViewModel,
   useCrewDetail,
 } from '../hooks/useCrewDetail';
-import type { CostedPlan } from '../application/loadCostedPlan';
-import { useIsDrawn } from '../../../shared/ui/hooks/useIsDrawn';
 
 export function CrewDetailScreen({ route }: ScreenProps<'CrewDetail'>) {
   const vm = useCrewDetail(route.params.crewId);

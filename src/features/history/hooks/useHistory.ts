@@ -1,16 +1,15 @@
 import { useMemo } from 'react';
-import type { Store } from '../../../shared/application/ports/Store';
+import { loadDayPages } from '../../../shared/application/loadDayPages';
 import { formatDate, formatDay } from '../../../shared/domain/dates';
 import type { Bar, CrewSum } from '../../../shared/domain/totals';
 import { usePagedDays } from '../../../shared/ui/hooks/usePagedDays';
 import { type Query, useQuery } from '../../../shared/ui/hooks/useQuery';
+import { useReadAhead } from '../../../shared/ui/hooks/useReadAhead';
 import { useSettings } from '../../../shared/ui/hooks/useSession';
 import { useToday } from '../../../shared/ui/hooks/useToday';
+import { daysOf, loadOverview } from '../application/loadHistory';
 import { groupByWeek, type Week } from '../domain/weeks';
-import { loadDayPages } from '../../../shared/application/loadDayPages';
-import { useReadAhead } from '../../../shared/ui/hooks/useReadAhead';
 
-const FIRST_PAGE = 30;
 const CHARTED_DAYS = 14;
 
 export interface HistoryViewModel {
@@ -22,14 +21,6 @@ export interface HistoryViewModel {
   weeks: Week[];
   loadMore(): void;
 }
-
-const daysOf = (crewId: string) => ({ crewIds: [crewId], limit: FIRST_PAGE });
-
-const loadOverview = (store: Store, crewId: string) =>
-  Promise.all([
-    store.listCrews({ ids: [crewId] }),
-    store.sumByCrew({ crewIds: [crewId] }),
-  ]);
 
 export function useHistoryAhead(crewId: string): void {
   useReadAhead(loadDayPages, daysOf(crewId), 1);

@@ -1,4 +1,5 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { describeDaysOnTarget } from '../../../shared/domain/totals';
 import { Card, CardBody } from '../../../shared/ui/components/Card';
 import { EmptyState } from '../../../shared/ui/components/EmptyState';
 import { Split } from '../../../shared/ui/components/layout';
@@ -14,7 +15,6 @@ import { Text } from '../../../shared/ui/components/Text';
 import type { ScreenProps } from '../../../shared/ui/routes';
 import { WeekOfDays } from '../components/WeekOfDays';
 import { type HistoryViewModel, useHistory } from '../hooks/useHistory';
-import { describeDaysOnTarget } from '../../../shared/domain/totals';
 
 export function HistoryScreen({ route }: ScreenProps<'History'>) {
   const vm = useHistory(route.params.crewId);

@@ -8,6 +8,7 @@ import {
 } from '../../../shared/ui/components/DayVerdict';
 import { NoteField } from '../../../shared/ui/components/form';
 import { Notice } from '../../../shared/ui/components/Notice';
+import { ProfitCard } from '../../../shared/ui/components/ProfitCard';
 import {
   Header,
   Loaded,
@@ -22,7 +23,6 @@ import {
   useOpenedDay,
   useSavedDay,
 } from '../hooks/useSavedDay';
-import { ProfitCard } from '../../../shared/ui/components/ProfitCard';
 
 export function SavedDayScreen({ route }: ScreenProps<'SavedDay'>) {
   return (

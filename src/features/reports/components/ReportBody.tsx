@@ -1,12 +1,12 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { memo, useContext, useDeferredValue, useState } from 'react';
 import { EmptyState } from '../../../shared/ui/components/EmptyState';
+import { IsInViewContext } from '../../../shared/ui/hooks/useToast';
 import type { Report } from '../application/loadReport';
 import { ByCrew } from './ByCrew';
 import { CostByCategory, LostTime } from './Costs';
 import { Gaps, Notes } from './DayLinks';
 import { Summary } from './Summary';
-import { IsInViewContext } from '../../../shared/ui/hooks/useToast';
 
 interface Props {
   report: Report;

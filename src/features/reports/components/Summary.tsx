@@ -4,11 +4,11 @@ import { formatRange } from '../../../shared/domain/dates';
 import { sumCents } from '../../../shared/domain/exact';
 import { format } from '../../../shared/domain/format';
 import { StatusStrip } from '../../../shared/ui/components/Card';
+import { ProfitCard } from '../../../shared/ui/components/ProfitCard';
 import { ProfitChart } from '../../../shared/ui/components/ProfitChart';
 import { Text } from '../../../shared/ui/components/Text';
 import { useToday } from '../../../shared/ui/hooks/useToday';
 import type { Report } from '../application/loadReport';
-import { ProfitCard } from '../../../shared/ui/components/ProfitCard';
 
 export const Summary = memo(function SummaryCard({
   report,

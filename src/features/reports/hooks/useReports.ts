@@ -4,6 +4,7 @@ import type { Problem } from '../../../shared/domain/reading';
 import { useAction } from '../../../shared/ui/hooks/useAction';
 import { useProgress } from '../../../shared/ui/hooks/useProgress';
 import { type Query, useQuery } from '../../../shared/ui/hooks/useQuery';
+import { useReadAhead } from '../../../shared/ui/hooks/useReadAhead';
 import { useSession, useSettings } from '../../../shared/ui/hooks/useSession';
 import { useToday } from '../../../shared/ui/hooks/useToday';
 import { useServices } from '../../../shared/ui/services';
@@ -18,7 +19,6 @@ import {
   type ReportChoice,
 } from '../application/loadReport';
 import { rangeOf } from '../domain/ranges';
-import { useReadAhead } from '../../../shared/ui/hooks/useReadAhead';
 
 export interface ReportsViewModel {
   query: Query<Report>;
@@ -52,25 +52,28 @@ export function useReports(): ReportsViewModel {
   const [choice, setChoice] = useState(firstChoice(currency));
   const [progress, onProgress] = useProgress();
 
-  const query = useQuery(loadReport, choice, { today, weekStartsOn });
+  const calendar = { today, weekStartsOn };
+  const query = useQuery(loadReport, choice, calendar);
   const report = query.data;
   const { from, to } =
     typeof choice.range === 'string'
-      ? (report?.filter ?? rangeOf(choice.range, { today, weekStartsOn }, null))
+      ? (report?.filter ?? rangeOf(choice.range, calendar, null))
       : choice.range;
 
   const exporting = useAction(
     async (write: (job: ExportJob) => Promise<void>) => {
-      if (report) {
-        // A file that is done at the first report needs no progress bar.
-        const job = {
-          session,
-          exporter,
-          filter: report.filter,
-          onProgress: (done: number) => onProgress(done < 1 ? done : null),
-        };
-        await write(job).finally(() => onProgress(null));
-      }
+      // The report on show may still be waiting to reload after a write.
+      const { filter } = await session
+        .lookup(loadReport, choice, calendar)
+        .read();
+      // A file that is done at the first report needs no progress bar.
+      const job = {
+        session,
+        exporter,
+        filter,
+        onProgress: (done: number) => onProgress(done < 1 ? done : null),
+      };
+      await write(job).finally(() => onProgress(null));
     },
     'Export failed, try again',
   );

@@ -8,6 +8,8 @@ import {
   NoteField,
 } from '../../../shared/ui/components/form';
 import { Screen, ScreenScroll } from '../../../shared/ui/components/screen';
+import { useIsDrawn } from '../../../shared/ui/hooks/useIsDrawn';
+import { createSlots } from '../../../shared/ui/slots';
 import type { DayFormViewModel } from '../hooks/useDayForm';
 import { ChangesSheet } from './ChangesSheet';
 import { type Extra, ExtraRows } from './ExtraRows';
@@ -15,8 +17,6 @@ import { IncomeSheet } from './IncomeSheet';
 import { LivePreview } from './LivePreview';
 import { LostTimeSheet } from './LostTimeSheet';
 import { RevenueRateField } from './RevenueRateField';
-import { createSlots } from '../../../shared/ui/slots';
-import { useIsDrawn } from '../../../shared/ui/hooks/useIsDrawn';
 
 const SHEETS = {
   changes: ChangesSheet,

@@ -6,6 +6,7 @@ import { toLocalDate } from '../../../shared/domain/dates';
 import { Row } from '../../../shared/ui/components/Row';
 import { Section } from '../../../shared/ui/components/Section';
 import { Text } from '../../../shared/ui/components/Text';
+import { createSlots } from '../../../shared/ui/slots';
 import {
   summariseChanges,
   summariseIncome,
@@ -13,7 +14,6 @@ import {
 } from '../domain/describeExtras';
 import type { DayReading } from '../domain/readDayForm';
 import type { DayFormViewModel } from '../hooks/useDayForm';
-import { createSlots } from '../../../shared/ui/slots';
 
 export const EXTRAS = {
   changes: {

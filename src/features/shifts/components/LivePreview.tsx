@@ -10,11 +10,11 @@ import {
 } from '../../../shared/ui/components/DayVerdict';
 import { Meter } from '../../../shared/ui/components/Meter';
 import { Profit } from '../../../shared/ui/components/Profit';
+import { ProfitCard } from '../../../shared/ui/components/ProfitCard';
 import { Text } from '../../../shared/ui/components/Text';
 import { useAnnouncement } from '../../../shared/ui/hooks/useAnnouncement';
 import { useKeyboardHeight } from '../../../shared/ui/hooks/useKeyboardHeight';
 import type { DayReading } from '../domain/readDayForm';
-import { ProfitCard } from '../../../shared/ui/components/ProfitCard';
 
 // Room for the header, the whole card, one field with its message, and Save.
 const HEIGHT_FOR_CARD = 470;

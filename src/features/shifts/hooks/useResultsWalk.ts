@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import type { Store } from '../../../shared/application/ports/Store';
+import { loadPlan } from '../../../shared/application/loadPlans';
 import type { CrewPlan } from '../../../shared/domain/crew';
 import type { LocalDate } from '../../../shared/domain/dates';
 import { useAttempt } from '../../../shared/ui/hooks/useAction';
@@ -7,22 +7,18 @@ import {
   DISCARD_CHANGES,
   useConfirm,
 } from '../../../shared/ui/hooks/useConfirm';
-import { type Query, useStartingData } from '../../../shared/ui/hooks/useQuery';
+import {
+  type Query,
+  useQuery,
+  useStartingData,
+} from '../../../shared/ui/hooks/useQuery';
+import { useReadAhead } from '../../../shared/ui/hooks/useReadAhead';
 import { useStore } from '../../../shared/ui/hooks/useSession';
+import { useStableCallback } from '../../../shared/ui/hooks/useStableCallback';
 import { useToday } from '../../../shared/ui/hooks/useToday';
-import { type Drafts, loadDrafts } from '../application/drafts';
-import { loadRound } from '../application/loadRound';
+import { Walk, loadWalk } from '../application/loadWalk';
 import { planOfCrew } from '../domain/dayPlan';
 import { type DayFormViewModel, useDayForm } from './useDayForm';
-import { useStableCallback } from '../../../shared/ui/hooks/useStableCallback';
-import { useReadAhead } from '../../../shared/ui/hooks/useReadAhead';
-
-/** The crews that lacked a result on the date when the walk began. */
-export interface Walk {
-  date: LocalDate;
-  crews: CrewPlan[];
-  drafts: Drafts;
-}
 
 export interface WalkViewModel extends Walk {
   index: number;
@@ -37,14 +33,6 @@ const ALREADY_ENTERED = {
   message:
     'This crew already has a result on that date, so what you typed for it cannot go there.',
 };
-
-async function loadWalk(store: Store, date: LocalDate): Promise<Walk> {
-  const [round, drafts] = await Promise.all([
-    loadRound(store, date),
-    loadDrafts(store),
-  ]);
-  return { date, crews: round.filter(entry => !entry.hasResult), drafts };
-}
 
 export function useWalkAhead(): void {
   useReadAhead(loadWalk, useToday());
@@ -105,7 +93,10 @@ export function useWalkStep(
   current: CrewPlan,
 ): WalkStepViewModel {
   const confirm = useConfirm();
-  const plan = useMemo(() => planOfCrew(current), [current]);
+  // A toast's Undo or Apply to all can change the crew after the walk has begun.
+  const { data, isCurrent } = useQuery(loadPlan, current.crew.id);
+  const present = (isCurrent && data) || current;
+  const plan = useMemo(() => planOfCrew(present), [present]);
   const model = useDayForm({
     plan,
     date: walk.date,

@@ -2,7 +2,7 @@ import { loadPlan } from '../../../shared/application/loadPlans';
 import type { Store } from '../../../shared/application/ports/Store';
 import type { Crew } from '../../../shared/domain/crew';
 import type { LocalDate } from '../../../shared/domain/dates';
-import { type Query, useStartingData } from '../../../shared/ui/hooks/useQuery';
+import { type Query, useQuery } from '../../../shared/ui/hooks/useQuery';
 import { useToday } from '../../../shared/ui/hooks/useToday';
 import type { Routes } from '../../../shared/ui/routes';
 import { type Drafts, loadDrafts } from '../application/drafts';
@@ -39,5 +39,5 @@ export function useShiftResult({
   date,
 }: Routes['ShiftResult']): Query<NewResult | null> {
   const today = useToday();
-  return useStartingData(loadNewResult, crewId, date ?? today);
+  return useQuery(loadNewResult, crewId, date ?? today);
 }

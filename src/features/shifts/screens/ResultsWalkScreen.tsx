@@ -9,13 +9,13 @@ import {
   ScreenScroll,
 } from '../../../shared/ui/components/screen';
 import { useAnnouncement } from '../../../shared/ui/hooks/useAnnouncement';
+import { Walk } from '../application/loadWalk';
 import { DayFormView } from '../components/DayFormView';
 import { RESULT_TITLE, ResultHeader } from '../components/ResultHeader';
 import {
   useResultsWalk,
   useTodaysWalk,
   useWalkStep,
-  type Walk,
   type WalkViewModel,
 } from '../hooks/useResultsWalk';
 

@@ -7,8 +7,6 @@ export {
 export {
   costDay,
   type DayCosting,
-  type DayFigures,
-  type DayWork,
   plannedBreakEven,
   recostDay,
 } from './dayCosting';

@@ -6,9 +6,9 @@ import { remembering } from '../../domain/collections';
 import type { ShiftDay } from '../../domain/day';
 import type { Connection } from './connection';
 import { matchingDays } from './dayConditions';
+import { packed, unpacked } from './packedRows';
 import { crews, days, daySnapshots } from './schema';
 import { readSnapshot, writeSnapshot } from './snapshotJson';
-import { packed, unpacked } from './packedRows';
 
 const ROW_COLUMNS = {
   crewId: days.crewId,

@@ -6,7 +6,12 @@ import {
   UnusableFileError,
 } from '../../application/ports/Vault';
 import { recostDay } from '../../domain/costing';
-import { crewShape, lineShape, readSettings } from '../../domain/shapes';
+import {
+  crewShape,
+  dateShape,
+  lineShape,
+  readSettings,
+} from '../../domain/shapes';
 import { nameKey } from '../../domain/text';
 import { addTotals } from '../../domain/totals';
 import { type Connection, readNumber } from '../database/connection';
@@ -48,6 +53,11 @@ export async function auditRows(
   );
 
   const queries = { ...dayQueries(connection), ...sumQueries(connection) };
+  insist(
+    Object.values((await queries.getDateSpan()) ?? {}).every(date =>
+      v.is(dateShape, date),
+    ),
+  );
   let unreadableDays = 0;
   await forEachWindow(
     queries,

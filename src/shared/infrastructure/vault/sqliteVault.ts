@@ -1,5 +1,5 @@
-import { afterWrites } from '../../application/afterWrites';
 import type { Vault } from '../../application/ports/Vault';
+import { watchWrites } from '../../application/watchWrites';
 import { readSettings } from '../../domain/shapes';
 import type { Connection } from '../database/connection';
 import { openDatabase } from '../database/openDatabase';
@@ -58,7 +58,7 @@ export function createSqliteVault(
       const store = createSqliteStore(live, preferences, files.removeCopies);
       // Damage that would stop the first screen leads to recovery instead.
       await store.listEndDays('last');
-      return afterWrites(store, undo.clear);
+      return watchWrites(store, { onWritten: undo.clear });
     } catch (error) {
       await close();
       throw error;

@@ -50,3 +50,12 @@ test('a failure is not remembered', async () => {
   await device.sql('ALTER TABLE mislaid RENAME TO crews');
   expect(await names.read()).toEqual(['Before']);
 });
+
+test('a read waits for a write that is under way', async () => {
+  const names = session.lookup(loadNames, false);
+  await names.read();
+  const renaming = rename('After');
+  expect(names.peek()).toBeUndefined();
+  expect(await names.read()).toEqual(['After']);
+  await renaming;
+});

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Inline } from './layout';
-import { colourOfProfit } from './Profit';
-import { HeroText, Text } from './Text';
+import { format } from '../../domain/format';
+import { Totals, profitOf } from '../../domain/totals';
 import { createSlots } from '../slots';
 import { IncompleteBadge } from './Badge';
 import { Card, CardBody } from './Card';
-import { format } from '../../domain/format';
-import { Totals, profitOf } from '../../domain/totals';
+import { Inline } from './layout';
+import { colourOfProfit } from './Profit';
+import { HeroText, Text } from './Text';
 
 const [Slots, Slot] = createSlots<
   'profit' | 'revenue' | 'cost' | 'details' | 'strip'

@@ -6,11 +6,11 @@ import Svg, { Line, Rect } from 'react-native-svg';
 import { format } from '../../domain/format';
 import { type Bar, profitOf } from '../../domain/totals';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useIsDrawn } from '../hooks/useIsDrawn';
 import { RADIUS, themedStyles, usePalette } from '../theme';
 import { IconButton } from './Button';
 import { TotalProfit } from './Profit';
 import { Text } from './Text';
-import { useIsDrawn } from '../hooks/useIsDrawn';
 
 const HEIGHT = 100;
 const LEAST_BAR = 2;

@@ -202,6 +202,11 @@ test.each([
     'a day without lines',
     () => edited("DELETE FROM day_snapshots WHERE day_id = 'day-3'"),
   ],
+  [
+    'damaged',
+    'a date that only SQLite accepts',
+    () => edited("UPDATE days SET date = '-0001-01-01' WHERE id = 'day-3'"),
+  ],
   ['damaged', 'days without their crew', () => edited('DELETE FROM crews')],
   [
     'damaged',

@@ -6,11 +6,11 @@ import { memo, useContext, useEffect, useRef, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeepInViewContext, useFieldInView } from '../../hooks/useFieldInView';
+import { createSlots } from '../../slots';
 import { COLUMN, themedStyles } from '../../theme';
 import { type InputComponent, InputContext } from '../form/InputField';
-import { IsClosingContext, SLIDE_MS } from './SheetSlot';
-import { createSlots } from '../../slots';
 import { Footer } from './Footer';
+import { IsClosingContext, SLIDE_MS } from './SheetSlot';
 
 const HANDLE_HEIGHT = 16;
 const SLIDE = { duration: SLIDE_MS };

@@ -1,15 +1,22 @@
 import type { Store } from './ports/Store';
 
-/** The same store, calling back after each write that succeeds. Drafts do not count. */
-export function afterWrites(
+interface Watcher {
+  onStart?(): void;
+  /** Only after a write that succeeded. */
+  onWritten(): void | Promise<void>;
+}
+
+/** The same store, calling back around each write. Drafts do not count. */
+export function watchWrites(
   store: Store,
-  onWritten: () => void | Promise<void>,
+  { onStart, onWritten }: Watcher,
 ): Store {
   const watched =
     <Args extends unknown[], Result>(
       write: (...args: Args) => Promise<Result>,
     ) =>
     async (...args: Args) => {
+      onStart?.();
       const result = await write(...args);
       await onWritten();
       return result;
