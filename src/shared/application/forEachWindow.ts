@@ -1,5 +1,5 @@
-import { splitIntoYears, type DateRange } from '../domain/dates';
-import { type DateCount } from '../domain/totals';
+import { type DateRange, splitIntoYears } from '../domain/dates';
+import type { DateCount } from '../domain/totals';
 import type { DayFilter, Store } from './ports/Store';
 import type { ProgressListener } from './ports/Vault';
 

@@ -1,6 +1,6 @@
 import { differs } from '../domain/collections';
 import type { Settings } from '../domain/settings';
-import { type Reader, createLookups } from './lookups';
+import { createLookups, type Reader } from './lookups';
 import type { Store } from './ports/Store';
 import { watchWrites } from './watchWrites';
 

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { plannedBreakEven } from './costing';
-import { type DaySummary, LOST_REASON_LABELS, type DayResult } from './day';
+import { type DayResult, type DaySummary, LOST_REASON_LABELS } from './day';
 import { format } from './format';
 
 type Described = Omit<DaySummary, 'id'>;

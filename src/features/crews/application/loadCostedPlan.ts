@@ -2,7 +2,7 @@ import { loadPlan } from '../../../shared/application/loadPlans';
 import type { Store } from '../../../shared/application/ports/Store';
 import { costCrew } from '../../../shared/domain/costing';
 import type { CrewPlan } from '../../../shared/domain/crew';
-import { CostedCrew } from '../domain/describeTargets';
+import type { CostedCrew } from '../domain/describeTargets';
 
 export type CostedPlan = CrewPlan & CostedCrew;
 

@@ -1,4 +1,4 @@
-import { Store } from '../../../shared/application/ports/Store';
+import type { Store } from '../../../shared/application/ports/Store';
 
 const FIRST_PAGE = 30;
 

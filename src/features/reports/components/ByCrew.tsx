@@ -1,8 +1,8 @@
 import { type Cents, fromCents, ratio } from '../../../shared/domain/exact';
 import { format } from '../../../shared/domain/format';
 import {
-  describeDaysOnTarget,
   type CrewSum,
+  describeDaysOnTarget,
 } from '../../../shared/domain/totals';
 import { Badge } from '../../../shared/ui/components/Badge';
 import { Button } from '../../../shared/ui/components/Button';

@@ -1,7 +1,7 @@
-import { Store } from '../../../shared/application/ports/Store';
-import { CrewPlan } from '../../../shared/domain/crew';
-import { LocalDate } from '../../../shared/domain/dates';
-import { Drafts, loadDrafts } from './drafts';
+import type { Store } from '../../../shared/application/ports/Store';
+import type { CrewPlan } from '../../../shared/domain/crew';
+import type { LocalDate } from '../../../shared/domain/dates';
+import { type Drafts, loadDrafts } from './drafts';
 import { loadRound } from './loadRound';
 
 /** The crews that lacked a result on the date when the walk began. */

@@ -94,7 +94,7 @@ export function DayFormView({
         label="Date"
         value={values.date}
         problem={reading.problems.date}
-        onChange={onDateChange ?? (date => vm.update({ date }))}
+        onChange={onDateChange ?? vm.changeDate}
       />
     ),
     hours: (

@@ -2,9 +2,9 @@ import Big from 'big.js';
 import { costDay, fixedCostOfShift } from '../../../shared/domain/costing';
 import { type LocalDate, readShiftDate } from '../../../shared/domain/dates';
 import {
-  DayLine,
+  type DayLine,
   type DayResult,
-  DaySnapshot,
+  type DaySnapshot,
   type Income,
   plannedLines,
 } from '../../../shared/domain/day';

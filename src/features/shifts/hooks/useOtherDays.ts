@@ -1,8 +1,8 @@
 import type { Store } from '../../../shared/application/ports/Store';
-import { type LocalDate, dayOf } from '../../../shared/domain/dates';
+import { dayOf, type LocalDate } from '../../../shared/domain/dates';
 import type { DaySummary } from '../../../shared/domain/day';
 import { useStartingData } from '../../../shared/ui/hooks/useQuery';
-import { RECENT_DAYS, medianProduction } from '../domain/unusualProduction';
+import { medianProduction, RECENT_DAYS } from '../domain/unusualProduction';
 
 async function loadOtherDays(
   store: Store,

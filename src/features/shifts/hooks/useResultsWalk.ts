@@ -16,7 +16,7 @@ import { useReadAhead } from '../../../shared/ui/hooks/useReadAhead';
 import { useStore } from '../../../shared/ui/hooks/useSession';
 import { useStableCallback } from '../../../shared/ui/hooks/useStableCallback';
 import { useToday } from '../../../shared/ui/hooks/useToday';
-import { Walk, loadWalk } from '../application/loadWalk';
+import { loadWalk, type Walk } from '../application/loadWalk';
 import { planOfCrew } from '../domain/dayPlan';
 import { type DayFormViewModel, useDayForm } from './useDayForm';
 
@@ -66,13 +66,10 @@ export function useResultsWalk(first: Walk): WalkViewModel {
           walk.crews.find(({ crew }) => crew.id === form.plan.crewId);
         if (typedFor) {
           // What was typed stays with its crew, which goes first.
-          form.update({ date });
-          setState(last => ({
-            ...last,
-            ...walk,
-            crews: [...new Set([typedFor, ...walk.crews])],
-            index: 0,
-          }));
+          const crews = [...new Set([typedFor, ...walk.crews])];
+          if (await form.changeDate(date)) {
+            setState(last => ({ ...last, ...walk, crews, index: 0 }));
+          }
         } else if (!form?.isChanged || (await confirm(ALREADY_ENTERED))) {
           form?.dropDraft();
           setState(last => ({ ...walk, index: 0, turn: last.turn + 1 }));
@@ -85,7 +82,7 @@ export interface WalkStepViewModel extends DayFormViewModel {
   isLast: boolean;
   moveOn(): void;
   skip(): void;
-  changeDate(date: LocalDate): void;
+  moveWalkTo(date: LocalDate): void;
 }
 
 export function useWalkStep(
@@ -118,6 +115,6 @@ export function useWalkStep(
       }
     }),
 
-    changeDate: date => walk.rebuild(date, model),
+    moveWalkTo: date => walk.rebuild(date, model),
   };
 }

@@ -9,7 +9,7 @@ import {
   ScreenScroll,
 } from '../../../shared/ui/components/screen';
 import { useAnnouncement } from '../../../shared/ui/hooks/useAnnouncement';
-import { Walk } from '../application/loadWalk';
+import type { Walk } from '../application/loadWalk';
 import { DayFormView } from '../components/DayFormView';
 import { RESULT_TITLE, ResultHeader } from '../components/ResultHeader';
 import {
@@ -101,7 +101,7 @@ function WalkStep({
         </>
       }
       onSubmit={saveAndMoveOn}
-      onDateChange={vm.changeDate}
+      onDateChange={vm.moveWalkTo}
       crewChangedAt={current.crew.planChangedAt}
     />
   );

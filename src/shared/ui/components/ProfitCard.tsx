@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { format } from '../../domain/format';
-import { Totals, profitOf } from '../../domain/totals';
+import { profitOf, type Totals } from '../../domain/totals';
 import { createSlots } from '../slots';
 import { IncompleteBadge } from './Badge';
 import { Card, CardBody } from './Card';
