@@ -35,13 +35,12 @@ async function countEachDate(
   filter: DayFilter,
 ): Promise<DateCount[]> {
   const span = await store.getDateSpan();
+  if (!span) {
+    return [];
+  }
+  const { from = span.from, to = span.to } = filter;
   const counts: DateCount[] = [];
-  for (const year of span
-    ? splitIntoYears({
-        from: filter.from ?? span.from,
-        to: filter.to ?? span.to,
-      })
-    : []) {
+  for (const year of splitIntoYears({ from, to })) {
     counts.push(...(await store.countByDate({ ...filter, ...year })));
   }
   return counts;

@@ -26,7 +26,6 @@ export function HistoryScreen({ route }: ScreenProps<'History'>) {
         <ScreenList
           data={vm.weeks}
           initialNumToRender={1}
-
           keyExtractor={week => week.from}
           renderItem={({ item }) => <WeekOfDays week={item} />}
           onEndReached={vm.loadMore}

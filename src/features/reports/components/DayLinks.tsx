@@ -36,7 +36,6 @@ export function Gaps(report: Report) {
   const { navigate } = useAppNavigation();
   const today = useToday();
   const incomplete = useReportDays(report, 'incomplete', FIRST_GAPS);
-
   const { data = [] } = useQuery(loadMissing, report.filter, today);
   const missing = useFirstFew(data, FIRST_GAPS);
 
