@@ -89,7 +89,9 @@ describe.each(['android', 'ios'])('the phone entry on %s', platform => {
         : DateTimePickerAndroid.open.mock.calls.at(-1)[0];
     expect(picker.value).toEqual(new Date(`${daysAgo(0)}T12:00:00`));
     expect(picker.maximumDate).toEqual(new Date(`${daysAgo(0)}T23:59:59.999`));
-    act(() => picker.onValueChange({}, new Date(`${daysAgo(1)}T23:30:00`)));
+    await act(async () =>
+      picker.onValueChange({}, new Date(`${daysAgo(1)}T23:30:00`)),
+    );
     if (platform === 'ios') {
       await tap('Done');
     }
