@@ -6,12 +6,7 @@ import {
   UnusableFileError,
 } from '../../application/ports/Vault';
 import { recostDay } from '../../domain/costing';
-import {
-  crewShape,
-  dateShape,
-  lineShape,
-  readSettings,
-} from '../../domain/shapes';
+import { crewShape, lineShape, readSettings } from '../../domain/shapes';
 import { nameKey } from '../../domain/text';
 import { addTotals } from '../../domain/totals';
 import { type Connection, readNumber } from '../database/connection';
@@ -19,6 +14,7 @@ import { crewQueries } from '../database/crewQueries';
 import { dayQueries } from '../database/dayQueries';
 import { crews, manifest, resources } from '../database/schema';
 import { sumQueries } from '../database/sumQueries';
+import { isLocalDate } from '../../domain/dates';
 
 const DAYS_PER_WINDOW = 60;
 
@@ -53,11 +49,8 @@ export async function auditRows(
   );
 
   const queries = { ...dayQueries(connection), ...sumQueries(connection) };
-  insist(
-    Object.values((await queries.getDateSpan()) ?? {}).every(date =>
-      v.is(dateShape, date),
-    ),
-  );
+  const span = await queries.getDateSpan();
+  insist(!span || [span.from, span.to].every(isLocalDate));
   let unreadableDays = 0;
   await forEachWindow(
     queries,
